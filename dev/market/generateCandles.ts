@@ -1,6 +1,5 @@
-import { uniformFloat64 } from 'pure-rand/distribution/uniformFloat64';
-import { mersenne } from 'pure-rand/generator/mersenne';
 import { addDays, getWeekdayIndex, type Candle } from '@/src/domain';
+import { createRandom } from './random';
 
 const DAILY_VOLATILITY = 0.03;
 const MAX_DAILY_DRIFT = 0.003;
@@ -23,16 +22,12 @@ export function listWeekdays(dayCount: number, endDate: string): string[] {
   return dates.reverse();
 }
 
-/** Returns a seeded random walk with changing trends around `basePrice`, as daily candles. */
-export function generateCandles(options: CandleGeneratorOptions): Candle[] {
-  const { seed, candleCount, endDate, basePrice = 50_000 } = options;
-  const generator = mersenne(seed);
-  const getRandom = (min: number, max: number): number =>
-    min + (max - min) * uniformFloat64(generator);
-
+/** Returns a seeded random walk with changing trends around `basePrice`, one candle a date. */
+export function generateRandomWalk(seed: number, dates: string[], basePrice: number): Candle[] {
+  const getRandom = createRandom(seed);
   let price = basePrice;
   let drift = 0;
-  return listWeekdays(candleCount, endDate).map((date) => {
+  return dates.map((date) => {
     if (getRandom(0, 1) < DRIFT_CHANGE_PROBABILITY) drift = MAX_DAILY_DRIFT * getRandom(-1, 1);
     const reversion = MEAN_REVERSION_RATE * Math.log(basePrice / price);
     const open = Math.ceil(price * getRandom(0.995, 1.005));
@@ -47,4 +42,10 @@ export function generateCandles(options: CandleGeneratorOptions): Candle[] {
       volume: Math.round(getRandom(100_000, 1_000_000)),
     };
   });
+}
+
+/** Returns a seeded random walk over the last `candleCount` weekdays up to `endDate`. */
+export function generateCandles(options: CandleGeneratorOptions): Candle[] {
+  const { seed, candleCount, endDate, basePrice = 50_000 } = options;
+  return generateRandomWalk(seed, listWeekdays(candleCount, endDate), basePrice);
 }

@@ -1,38 +1,70 @@
-import { readFileSync } from 'node:fs';
 import path from 'node:path';
-import { gunzipSync } from 'node:zlib';
-import { parse } from 'csv-parse/sync';
-import type { Candle, Market, Stock } from '@/src/domain';
+import type { Candle, Stock } from '@/src/domain';
+import { readRowsInReverse } from './csvFile';
+import {
+  allowEmpty,
+  booleanField,
+  codeField,
+  dateField,
+  marketField,
+  numberField,
+  textField,
+} from './fieldTypes';
 
 export const DEFAULT_MARKET_DATA_DIRECTORY = path.resolve(__dirname, '../../../shared/market-data');
 
+const STOCK_COLUMNS = ['code', 'nameKo', 'nameEn', 'market', 'sector', 'marketCap', 'listed'];
+const CANDLE_COLUMNS = ['date', 'open', 'high', 'low', 'close', 'volume'];
+
 export type StockRow = Omit<Stock, 'halted' | 'quote'>;
 
-function parseCsv(content: Buffer): Record<string, string>[] {
-  return parse(content, { columns: true, bom: true, trim: true, skip_empty_lines: true });
+export function readStockFile(dataDirectory: string): StockRow[] {
+  const filePath = path.join(dataDirectory, 'stocks.csv');
+  const laterCodes = new Set<string>();
+  const rows = readRowsInReverse(filePath, STOCK_COLUMNS, (readField) => {
+    const code = readField('code', codeField);
+    if (laterCodes.has(code)) throw new Error(`code ${code} is repeated on a later line`);
+    laterCodes.add(code);
+    return {
+      code,
+      nameKo: readField('nameKo', textField),
+      nameEn: readField('nameEn', allowEmpty(textField)),
+      market: readField('market', marketField),
+      sector: readField('sector', allowEmpty(textField)),
+      marketCap: readField('marketCap', allowEmpty(numberField)),
+      listed: readField('listed', booleanField),
+    };
+  });
+  const stocks = [...rows].reverse();
+  if (stocks.length === 0) throw new Error(`${filePath} has no stock rows`);
+  return stocks;
 }
 
-export function readStockFile(dataDirectory: string): StockRow[] {
-  return parseCsv(readFileSync(path.join(dataDirectory, 'stocks.csv'))).map((row) => ({
-    code: row.code,
-    nameKo: row.nameKo,
-    nameEn: row.nameEn || null,
-    market: row.market as Market,
-    sector: row.sector || null,
-    marketCap: row.marketCap ? Number(row.marketCap) : null,
-    listed: row.listed === 'true',
-  }));
+export function getCandleFilePath(dataDirectory: string, code: string): string {
+  return path.join(dataDirectory, 'candles', `${code}.csv.gz`);
+}
+
+/** Yields the daily candles of `code`, parsing each only when it is requested. */
+export function readCandlesNewestFirst(dataDirectory: string, code: string): Iterable<Candle> {
+  let nextDate: string | null = null;
+  return readRowsInReverse(getCandleFilePath(dataDirectory, code), CANDLE_COLUMNS, (readField) => {
+    const date = readField('date', dateField);
+    if (nextDate !== null && date >= nextDate) {
+      throw new Error(`dates must be in ascending order, but ${date} is followed by ${nextDate}`);
+    }
+    nextDate = date;
+    return {
+      date,
+      open: readField('open', numberField),
+      high: readField('high', numberField),
+      low: readField('low', numberField),
+      close: readField('close', numberField),
+      volume: readField('volume', numberField),
+    };
+  });
 }
 
 /** Returns the daily candles of `code` as they are in the file: not normalized. */
 export function readCandleFile(dataDirectory: string, code: string): Candle[] {
-  const content = gunzipSync(readFileSync(path.join(dataDirectory, 'candles', `${code}.csv.gz`)));
-  return parseCsv(content).map((row) => ({
-    date: row.date,
-    open: Number(row.open),
-    high: Number(row.high),
-    low: Number(row.low),
-    close: Number(row.close),
-    volume: Number(row.volume),
-  }));
+  return [...readCandlesNewestFirst(dataDirectory, code)].reverse();
 }
