@@ -1,1 +1,4 @@
 export * from './candle';
+export { applyIncrement, buildCandleSet, selectIncrement, trimCandleSet } from './candleSet';
+export { normalizeCandles } from './normalizeCandles';
+export { resampleCandles } from './resampleCandles';
