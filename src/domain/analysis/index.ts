@@ -1,1 +1,13 @@
 export * from './analysis';
+export { analyzeStock } from './analyzeStock';
+export { listIndicatorConflicts, type IndicatorConflict } from './conflicts';
+export { getFirstBadgeMonth } from './firstBadgeMonth';
+export { getPastStages, type PastStages } from './pastStages';
+export {
+  getStage,
+  getTimeframeScore,
+  getTimeframeStage,
+  STAGE_BOUNDARIES,
+  TIMEFRAME_WEIGHTS,
+} from './scores';
+export { countVotes, getVoteDirection, rankRationale } from './votes';

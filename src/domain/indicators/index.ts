@@ -1,1 +1,2 @@
-export {};
+export { createIndicator, type IndicatorOf } from './createIndicator';
+export type { VoteScale } from './Oscillator';
