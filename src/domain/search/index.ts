@@ -1,1 +1,3 @@
-export {};
+export { buildSearchIndex, buildSearchIndexInSteps, type SearchIndex } from './searchIndex';
+export { searchStocks } from './searchStocks';
+export { parseStockCode } from './stockCode';
