@@ -1,0 +1,3 @@
+export { LIVE_ENDPOINTS, type SourceEndpoints } from './endpoints';
+export { createLiveQuoteSource } from './liveQuoteSource';
+export type { PolicyOverrides } from './policies';
