@@ -1,0 +1,3 @@
+export { FAULTS } from './faults';
+export type { UpstreamStock } from './market';
+export { startUpstream, type Upstream } from './startUpstream';
