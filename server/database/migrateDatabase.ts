@@ -1,0 +1,15 @@
+import path from 'node:path';
+import { runner } from 'node-pg-migrate';
+import type { Logger } from 'pino';
+
+/** Applies the pending migrations. Processes that start together wait for each other. */
+export async function migrateDatabase(databaseUrl: string, logger: Logger): Promise<void> {
+  await runner({
+    databaseUrl,
+    dir: path.join(__dirname, '../migrations'),
+    direction: 'up',
+    migrationsTable: 'pgmigrations',
+    advisoryLockMode: 'wait',
+    log: (message) => logger.debug(message),
+  });
+}
