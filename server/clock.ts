@@ -3,3 +3,7 @@ export interface Clock {
 }
 
 export const systemClock: Clock = { getTime: () => new Date() };
+
+export function subtractMilliseconds(time: Date, durationMs: number): Date {
+  return new Date(time.getTime() - durationMs);
+}

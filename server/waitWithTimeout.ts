@@ -1,0 +1,6 @@
+/** Waits until `promise` settles or `timeoutMs` has passed. The work behind `promise` goes on. */
+export async function waitWithTimeout(promise: Promise<unknown>, timeoutMs: number): Promise<void> {
+  let timer: ReturnType<typeof setTimeout> | undefined;
+  const timeout = new Promise((resolve) => (timer = setTimeout(resolve, timeoutMs)));
+  await Promise.race([promise, timeout]).finally(() => clearTimeout(timer));
+}
