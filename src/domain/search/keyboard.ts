@@ -1,8 +1,10 @@
-import { convertHangulToQwerty, convertQwertyToHangul } from 'es-hangul';
+import { assemble, convertHangulToQwerty, convertQwertyToAlphabet } from 'es-hangul';
 import { createCachedReplacer } from './cachedReplacer';
 
 const HANGUL = /[ㄱ-ㅣ가-힣]/;
-/** A word in progress has no loose jamo other than one last consonant. */
+/** Jamo in which every vowel has an initial. `assemble` throws on some other sequences. */
+const SYLLABLE_JAMO_RUN = /(?:[ㄱ-ㅎ]{1,3}(?:ㅗ[ㅏㅐㅣ]|ㅜ[ㅓㅔㅣ]|ㅡㅣ|[ㅏ-ㅣ]))+[ㄱ-ㅎ]*/g;
+/** A partly typed word has no uncomposed jamo other than one last consonant. */
 const MISPLACED_JAMO = /[ㅏ-ㅣ]|[ㄱ-ㅎ]./;
 const CONSONANT_PAIRS: Record<string, string> = {
   ㄲ: 'ㄱㄱ',
@@ -23,7 +25,10 @@ export const convertToKeystrokes = createCachedReplacer(new RegExp(HANGUL, 'g'),
  */
 export function swapKeyboardLayout(query: string): string {
   if (HANGUL.test(query)) return convertHangulToQwerty(query);
-  const hangul = query.trim().replace(/[a-z]+/gi, convertQwertyToHangul);
+  const hangul = convertQwertyToAlphabet(query.normalize('NFKC').trim()).replace(
+    SYLLABLE_JAMO_RUN,
+    (jamo) => assemble([...jamo]),
+  );
   return MISPLACED_JAMO.test(hangul) ? '' : hangul;
 }
 

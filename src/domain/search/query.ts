@@ -6,8 +6,10 @@ import { spellInHangul } from './readings';
 import { normalizeCode } from './stockCode';
 import type { KeyKind } from './stockKeys';
 
-/** Shorter Latin text occurs by chance inside hundreds of English and romanized names. */
-const MIN_LATIN_SUBSTRING_LENGTH = 3;
+/** Shorter Latin text occurs by chance inside many English and romanized names. */
+const MIN_LATIN_SUBSTRING_LENGTH = 4;
+/** 댐 in 현댐ㅂㅅ may be one syllable or two, so the initials after it have no fixed position. */
+const UNALIGNED_SUFFIX = /([가-힣])[ㄱ-ㅎ].*/;
 
 export type MatchType = 'exact' | 'prefix' | 'substring';
 
@@ -22,49 +24,47 @@ export interface Query {
 /** Returns null if `input` has only spaces and punctuation. */
 export function parseQuery(input: string): Query | null {
   const text = normalizeText(input);
-  const written = removeAmpersands(text);
-  if (!written) return null;
+  const literalSpelling = removeAmpersands(text);
+  if (!literalSpelling) return null;
 
-  const code = normalizeCode(input);
   const reading = spellInHangul(text);
-  const nameSpellings = [...new Set([written, reading])];
-  const latinSpellings = /^[0-9a-z]+$/.test(written) ? [written] : [];
+  const nameSpellings = [...new Set([literalSpelling, reading])];
+  const latinSpellings = /^[0-9a-z]+$/.test(literalSpelling) ? [literalSpelling] : [];
   return {
     input,
     text,
     spellings: {
-      code: code ? [code] : [],
+      code: [normalizeCode(input)],
       name: nameSpellings,
       alias: nameSpellings,
       secondaryAlias: nameSpellings,
       english: latinSpellings,
       romanized: latinSpellings,
       phonetic: [foldSimilarJamo(reading)],
-      keystrokes: [convertToKeystrokes(written)],
+      keystrokes: [convertToKeystrokes(literalSpelling)],
     },
   };
 }
 
 function createTerm(spelling: string, matchType: MatchType, isComposing: boolean): Term {
-  const start = matchType === 'substring' ? '' : KEY_BOUNDARY;
-  const end = matchType === 'exact' ? KEY_BOUNDARY : '';
-  const pattern =
-    matchType === 'exact'
-      ? createLiteralPattern(spelling)
-      : createTypingPattern(spelling, isComposing);
+  if (matchType === 'exact') {
+    const key = KEY_BOUNDARY + spelling + KEY_BOUNDARY;
+    return { initials: convertToInitials(key), pattern: new RegExp(createLiteralPattern(key)) };
+  }
+  const start = matchType === 'prefix' ? KEY_BOUNDARY : '';
   return {
-    initials: start + convertToInitials(spelling) + end,
-    pattern: new RegExp(start + pattern + end),
+    initials: start + convertToInitials(spelling.replace(UNALIGNED_SUFFIX, '$1')),
+    pattern: new RegExp(start + createTypingPattern(spelling, isComposing)),
   };
 }
 
 /** Returns the alternative terms by which `query` matches keys of `keyKind`. */
 export function createTerms(query: Query, keyKind: KeyKind, matchType: MatchType): Term[] {
-  const isLatinSubstring =
-    matchType === 'substring' && (keyKind === 'english' || keyKind === 'romanized');
-  if (isLatinSubstring && query.text.length < MIN_LATIN_SUBSTRING_LENGTH) return [];
-
+  const isLatinKey = keyKind === 'english' || keyKind === 'romanized';
+  const minLength = isLatinKey && matchType === 'substring' ? MIN_LATIN_SUBSTRING_LENGTH : 1;
   // The reading of a Latin letter is complete: `b` matches 비 but not 빙.
   const isComposing = /[가-힣]$/.test(query.text);
-  return query.spellings[keyKind].map((spelling) => createTerm(spelling, matchType, isComposing));
+  return query.spellings[keyKind]
+    .filter((spelling) => spelling.length >= minLength)
+    .map((spelling) => createTerm(spelling, matchType, isComposing));
 }

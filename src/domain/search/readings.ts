@@ -19,12 +19,13 @@ function createTranslator(dictionary: Map<string, string>): (text: string) => st
     [...dictionary.keys()].sort((first, second) => second.length - first.length),
     (word) => word[0],
   );
-  const candidates = Object.fromEntries(wordsByFirstCharacter);
   return (text) => {
     let translation = '';
     for (let position = 0; position < text.length;) {
       const character = text[position];
-      const word = candidates[character]?.find((key) => text.startsWith(key, position));
+      const word = wordsByFirstCharacter
+        .get(character)
+        ?.find((key) => text.startsWith(key, position));
       translation += word ? dictionary.get(word) : character;
       position += word ? word.length : 1;
     }

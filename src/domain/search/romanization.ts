@@ -11,21 +11,23 @@ function romanizeJamo(jamo: string): string {
   return romanize(jamo.normalize('NFC'));
 }
 
-// es-hangul romanizes syllables, so each match is padded with 아 or ㅏ and the `a` is sliced off.
-const replaceInitials = createCachedReplacer(new RegExp(`${INITIAL}${VOWEL}`, 'g'), romanizeJamo);
-const replaceFinals = createCachedReplacer(new RegExp(FINAL, 'g'), romanizeAfterVowel);
-const replaceBoundaries = createCachedReplacer(
-  new RegExp(`${FINAL}${INITIAL}`, 'g'),
-  (consonants) => romanizeAfterVowel(consonants + VOWEL_A).slice(0, -1) + SILENT_INITIAL,
-);
-
-function romanizeAfterVowel(jamo: string): string {
+/** es-hangul romanizes whole syllables, so 아 carries the final that `jamo` starts with. */
+function romanizeFromFinal(jamo: string): string {
   return romanizeJamo(`아${jamo}`).slice(1);
 }
 
+/** Romanizes a final and the next initial, and leaves a silent initial for the next vowel. */
+function romanizeBoundary(consonants: string): string {
+  return romanizeFromFinal(consonants + VOWEL_A).slice(0, -1) + SILENT_INITIAL;
+}
+
+const replaceOpenSyllables = createCachedReplacer(new RegExp(INITIAL + VOWEL, 'g'), romanizeJamo);
+const replaceFinals = createCachedReplacer(new RegExp(FINAL, 'g'), romanizeFromFinal);
+const replaceBoundaries = createCachedReplacer(new RegExp(FINAL + INITIAL, 'g'), romanizeBoundary);
+
 /** Romanizes each syllable on its own: 전력 is `jeonryeok`. */
 export function romanizeBySyllable(text: string): string {
-  return replaceFinals(replaceInitials(text.normalize('NFD')));
+  return replaceFinals(replaceOpenSyllables(text.normalize('NFD')));
 }
 
 /** Revised Romanization, with the sound changes between syllables: 전력 is `jeollyeok`. */

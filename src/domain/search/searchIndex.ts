@@ -1,7 +1,7 @@
 import { appendKeys, createKeyList, type KeyList } from './keyList';
 import { createStockKeys, KEY_KINDS, type KeyKind, type SearchableStock } from './stockKeys';
 
-const STOCKS_PER_STEP = 10;
+const STOCKS_PER_STEP = 5;
 
 /** Stocks are in descending order of market cap, so the lower stock index wins a tie. */
 export interface SearchIndex {

@@ -1,5 +1,6 @@
 import { splitDoubleConsonants, swapKeyboardLayout } from './keyboard';
 import { findMatches } from './keyList';
+import { normalizeText } from './normalization';
 import { createTerms, parseQuery, type MatchType, type Query } from './query';
 import { findLeadingEtfBrand } from './readings';
 import type { SearchIndex } from './searchIndex';
@@ -23,11 +24,23 @@ function createKeyMatcher(matchType: MatchType, keyKinds: KeyKind[]): Matcher {
       .sort((first, second) => first - second);
 }
 
+/** Concatenates the matches of `tiers`, and skips the tiers that `limit` leaves no room for. */
+function createTieredMatcher(tiers: Matcher[]): Matcher {
+  return (index, query, limit) => {
+    const stockIndexes = new Set<number>();
+    for (const matchTier of tiers) {
+      if (stockIndexes.size >= limit) break;
+      matchTier(index, query, limit).forEach((stockIndex) => stockIndexes.add(stockIndex));
+    }
+    return [...stockIndexes];
+  };
+}
+
 const matchSubstring = createKeyMatcher('substring', NAME_KEY_KINDS);
 
-/** Matches the stocks whose names contain every one of `words`, in any order. */
+/** Matches the stocks whose names contain all of two or more `words`, in any order. */
 function matchAllWords(index: SearchIndex, words: string[]): number[] {
-  const [longestQuery, ...otherQueries] = words
+  const [longestQuery, ...otherQueries] = [...new Set(words.map(normalizeText))]
     .flatMap((word) => parseQuery(word) ?? [])
     .sort((first, second) => second.text.length - first.text.length);
   if (otherQueries.length === 0 || longestQuery.text.length === 1) return [];
@@ -53,41 +66,40 @@ function matchWithinEtfBrand(index: SearchIndex, query: Query): number[] {
 }
 
 /** Best first. Within a tier the larger market cap is first. */
-const RANKING_TIERS: Matcher[] = [
+const matchAsTyped = createTieredMatcher([
   createKeyMatcher('exact', ['code', 'name']),
   createKeyMatcher('exact', ['alias', 'secondaryAlias', 'english', 'romanized']),
   createKeyMatcher('prefix', ['code', 'name', 'alias', 'english']),
-  createKeyMatcher('prefix', ['secondaryAlias', 'romanized']),
   createKeyMatcher('substring', ['name']),
-  createKeyMatcher('substring', ['alias', 'secondaryAlias', 'english', 'romanized']),
+  // After substrings: 게임 means 카카오게임즈 before the former 게임빌, and `ai` means AI before 아이.
+  createKeyMatcher('prefix', ['secondaryAlias', 'romanized']),
+  createKeyMatcher('substring', ['alias', 'secondaryAlias', 'english']),
   matchWithinEtfBrand,
-];
-
-function matchByTier(index: SearchIndex, query: Query, limit: number): number[] {
-  const stockIndexes = new Set<number>();
-  for (const matchTier of RANKING_TIERS) {
-    if (stockIndexes.size >= limit) break;
-    matchTier(index, query, limit).forEach((stockIndex) => stockIndexes.add(stockIndex));
-  }
-  return [...stockIndexes];
-}
+]);
 
 function createCorrectingMatcher(correctInput: (input: string) => string): Matcher {
   return (index, query, limit) => {
     const correctedInput = correctInput(query.input);
     const correctedQuery = correctedInput === query.input ? null : parseQuery(correctedInput);
-    return correctedQuery ? matchByTier(index, correctedQuery, limit) : [];
+    return correctedQuery ? matchAsTyped(index, correctedQuery, limit) : [];
   };
 }
 
-/** The query as typed, then the fallbacks. The first that matches gives the whole result. */
-const INTERPRETATIONS: Matcher[] = [
-  matchByTier,
+/** Keystrokes also match a name of two scripts that was typed in one layout, as in `lgwjswk`. */
+const matchWrongLayout = createTieredMatcher([
+  createKeyMatcher('exact', ['keystrokes']),
   createCorrectingMatcher(swapKeyboardLayout),
   createKeyMatcher('prefix', ['keystrokes']),
+]);
+
+/** The query as typed, then the fallbacks. The first that matches gives the whole result. */
+const INTERPRETATIONS: Matcher[] = [
+  matchAsTyped,
   createCorrectingMatcher(splitDoubleConsonants),
+  matchWrongLayout,
   (index, query) => matchAllWords(index, query.input.split(/\s+/)),
   createKeyMatcher('prefix', ['phonetic']),
+  createKeyMatcher('substring', ['romanized']),
 ];
 
 /** Returns the codes of at most `limit` stocks that match `input`, best match first. */

@@ -12,6 +12,10 @@ export const SYNONYMS: Record<string, string[]> = {
   time: ['TIMEFOLIO', '타임폴리오'],
   won: ['원'],
   // Slang
+  삼성전자: ['삼전'],
+  sk하이닉스: ['하닉', 'SK하닉'],
+  현대차: ['현차', '현대자동차'],
+  lg: ['엘쥐'],
   인버스2x: ['곱버스', '인버스2배'],
   's&p': ['SNP', '에센피', '슨피', '에스엔피'],
   미국배당다우존스: ['슈드', 'SCHD', '미배당', '미배다'],
@@ -25,5 +29,6 @@ export const SYNONYMS: Record<string, string[]> = {
   중국: ['차이나'],
   골드선물: ['금선물'],
   니케이: ['닛케이'],
+  soil: ['에쓰오일'],
   top: ['톱'],
 };
