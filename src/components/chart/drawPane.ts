@@ -1,0 +1,116 @@
+import { ticks } from 'd3-array';
+import type { ColorName } from '@/src/theme';
+import type { Frame, Series, ValueReader } from './series';
+import {
+  buildCapsulePath,
+  estimateTextWidth,
+  roundCoordinate,
+  type Shape,
+  type TextShape,
+} from './shapes';
+import type { TimeScale } from './viewport';
+
+const AXIS_LABEL_X = 8;
+
+export interface ValueAxis {
+  formatValue(value: number): string;
+  /** Fixed ticks, the most important first. The default is round values within the range. */
+  tickValues?: number[];
+  /** The smallest difference that `formatValue` shows. The default is 1. */
+  precision?: number;
+  /** The value that the axis highlights at the last visible candle. */
+  highlight?: { getValue: ValueReader; color: ColorName };
+}
+
+export interface PaneContent {
+  series: Series[];
+  axis: ValueAxis;
+}
+
+export interface PaneLayout {
+  scale: TimeScale;
+  height: number;
+  fontSize: number;
+}
+
+/** The axis has coordinates of its own, and stands to the right of the plot. */
+interface PaneDrawing {
+  plotShapes: Shape[];
+  axisShapes: Shape[];
+}
+
+/** Returns the width of an axis whose longest label is `label`. */
+export function getAxisWidth(label: string, fontSize: number): number {
+  return Math.ceil(estimateTextWidth(label, fontSize)) + 2 * AXIS_LABEL_X;
+}
+
+/** Maps the range of `values` onto `bottom` to `top`. A single value maps to the middle. */
+export function createValueScale(
+  values: number[],
+  top: number,
+  bottom: number,
+): (value: number) => number {
+  const min = Math.min(...values);
+  const span = Math.max(...values) - min;
+  if (span <= 0) return () => (top + bottom) / 2;
+  const unitHeight = (bottom - top) / span;
+  return (value) => roundCoordinate(bottom - (value - min) * unitHeight);
+}
+
+function listRoundValues(extremes: number[], tickCount: number, precision = 1): number[] {
+  if (extremes.length === 0) return [];
+  const min = Math.min(...extremes);
+  const max = Math.max(...extremes);
+  return ticks(min, max, Math.min(tickCount, (max - min) / precision));
+}
+
+function createAxisLabel(value: number, axis: ValueAxis, { getY }: Frame): TextShape {
+  return { text: axis.formatValue(value), x: AXIS_LABEL_X, y: getY(value) };
+}
+
+function drawHighlight(label: TextShape, fill: ColorName | undefined, fontSize: number): Shape[] {
+  const radius = 0.75 * fontSize;
+  const length = Math.max(0, getAxisWidth(label.text, fontSize) - 2 * radius - 2);
+  return [
+    { path: buildCapsulePath({ x: radius + 1, y: label.y }, radius, length), fill },
+    { ...label, x: radius + 1 + length / 2, anchor: 'middle', color: 'card', isBold: true },
+  ];
+}
+
+/** Draws the visible range of `series`, with a y-range that fits it. */
+export function drawPane(
+  { series, axis }: PaneContent,
+  { scale, height, fontSize }: PaneLayout,
+): PaneDrawing {
+  const extremes = series.flatMap(({ listExtremes }) => listExtremes?.(scale) ?? []);
+  const padding = Math.min(height / 2, Math.max(0.75 * fontSize, Math.min(16, height / 10)));
+  const frame = {
+    ...scale,
+    height,
+    fontSize,
+    getY: createValueScale(extremes, padding, height - padding),
+  };
+  const isApart = (first: TextShape, second: TextShape): boolean =>
+    Math.abs(first.y - second.y) >= 1.25 * fontSize;
+
+  const tickCount = Math.max(2, height / (4 * fontSize));
+  const tickLabels: TextShape[] = [];
+  for (const value of axis.tickValues ?? listRoundValues(extremes, tickCount, axis.precision)) {
+    const label = createAxisLabel(value, axis, frame);
+    if (tickLabels.every((other) => isApart(label, other))) tickLabels.push(label);
+  }
+  const gridPath = tickLabels.map(({ y }) => `M0 ${y}H${scale.plotWidth}`).join('');
+  const plotShapes: Shape[] = [
+    { path: axis.tickValues ? '' : gridPath, stroke: 'hairline', opacity: 0.7 },
+    ...series.flatMap(({ drawShapes }) => drawShapes(frame)),
+  ];
+
+  const highlightedValue = axis.highlight?.getValue(scale.lastCandleIndex) ?? null;
+  if (highlightedValue === null) return { plotShapes, axisShapes: tickLabels };
+  const highlightLabel = createAxisLabel(highlightedValue, axis, frame);
+  const axisShapes = [
+    ...tickLabels.filter((label) => isApart(label, highlightLabel)),
+    ...drawHighlight(highlightLabel, axis.highlight?.color, fontSize),
+  ];
+  return { plotShapes, axisShapes };
+}
