@@ -51,6 +51,8 @@ module.exports = defineConfig([
     rules: {
       '@typescript-eslint/explicit-function-return-type': ['error', { allowExpressions: true }],
       '@typescript-eslint/no-explicit-any': 'error',
+      // tsc checks namespace members, and this rule misses re-exported enums.
+      'import/namespace': 'off',
       'import/no-restricted-paths': [
         'error',
         { basePath: __dirname, zones: [...layerZones, ...featureZones] },
@@ -78,6 +80,7 @@ module.exports = defineConfig([
       ],
     },
   },
+  { files: ['src/i18n/messages/**'], rules: { 'max-lines': 'off' } },
   {
     files: TEST_FILES,
     rules: {

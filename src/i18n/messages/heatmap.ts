@@ -1,0 +1,48 @@
+import { defineMessages } from '../defineMessages';
+
+export const heatmap = defineMessages({
+  ko: {
+    title: '업종 히트맵',
+    metricLabel: '색 기준',
+    metric: { change: '평균 등락률', score: '평균 표정' },
+    sizeLegend: '칸이 클수록 시가총액이 커요',
+    otherSectors: '그 외 업종',
+    stockCount: '%{stockCount}개 종목',
+    sectorCount: '%{sectorCount}개',
+    emptyTitle: '업종 정보를 준비하고 있어요',
+    emptyBody: '잠시 후 다시 확인해 주세요.',
+  },
+  en: {
+    title: 'Sector Heatmap',
+    metricLabel: 'Colour by',
+    metric: { change: 'Daily change', score: 'Stage score' },
+    sizeLegend: 'A larger tile means a larger market cap',
+    otherSectors: 'Other sectors',
+    stockCount: 'Stocks: %{stockCount}',
+    sectorCount: '%{sectorCount} more',
+    emptyTitle: 'Sector data is on its way',
+    emptyBody: 'Please check again shortly.',
+  },
+  ja: {
+    title: '業種別ヒートマップ',
+    metricLabel: '色の基準',
+    metric: { change: '平均騰落率', score: '平均スコア' },
+    sizeLegend: '面積は時価総額を表します',
+    otherSectors: 'その他の業種',
+    stockCount: '%{stockCount}銘柄',
+    sectorCount: '%{sectorCount}業種',
+    emptyTitle: '業種データを準備しています',
+    emptyBody: 'しばらくしてからご確認ください。',
+  },
+  zh: {
+    title: '行业热力图',
+    metricLabel: '着色依据',
+    metric: { change: '平均涨跌幅', score: '平均得分' },
+    sizeLegend: '面积越大，市值越大',
+    otherSectors: '其他行业',
+    stockCount: '%{stockCount}只股票',
+    sectorCount: '%{sectorCount}个',
+    emptyTitle: '正在准备行业数据',
+    emptyBody: '请稍后再查看。',
+  },
+});

@@ -1,0 +1,76 @@
+import { defineMessages } from '../defineMessages';
+
+export const launch = defineMessages({
+  ko: {
+    welcomeTitle: '차트는 몰라도 돼요.\n표정만 보세요.',
+    welcomeBody:
+      '14가지 지표의 투표로 종목의 분위기를 여섯 표정으로 보여주고, 이유를 쉬운 말로 알려드려요.',
+    welcomeGrant: '환영 선물로 개미 %{antCount}마리를 드렸어요',
+    acknowledge: '확인하고 시작하기',
+    refreshing: '최근 거래일 시세를 가져오고 있어요',
+    storageFailedTitle: '저장된 정보를 읽지 못했어요',
+    renderFailedTitle: '화면을 표시하지 못했어요',
+    dataIsSafe: '관심종목과 개미는 그대로 있어요. 다시 시도해 주세요.',
+    recordQuarantined: '저장된 정보 일부를 열 수 없어 따로 보관했어요.',
+    refreshFailure: {
+      unreachable: '시세를 새로 가져오지 못했어요.',
+      someStocksFailed: '일부 종목의 시세를 가져오지 못했어요.',
+    },
+    notFoundTitle: '없는 화면이에요',
+    notFoundBody: '링크의 주소나 종목 코드를 확인해 주세요.',
+    goHome: '홈으로',
+  },
+  en: {
+    welcomeTitle: 'Skip the chart.\nRead the face.',
+    welcomeBody:
+      '14 indicators vote to give each Korean stock one of six faces, with the reasons in plain words.',
+    welcomeGrant: 'You have %{antCount} Ants as a welcome gift',
+    acknowledge: 'I understand',
+    refreshing: 'Getting the latest prices',
+    storageFailedTitle: 'Couldn’t read your saved data',
+    renderFailedTitle: 'Couldn’t show this screen',
+    dataIsSafe: 'Your favourites and Ants are safe. Please try again.',
+    recordQuarantined: 'Some saved data couldn’t be opened and was set aside.',
+    refreshFailure: {
+      unreachable: 'Couldn’t refresh prices.',
+      someStocksFailed: 'Couldn’t get prices for some stocks.',
+    },
+    notFoundTitle: 'This page doesn’t exist',
+    notFoundBody: 'Check the link’s address or stock code.',
+    goHome: 'Go to Home',
+  },
+  ja: {
+    welcomeTitle: 'チャートは読めなくても\n表情ならわかります。',
+    welcomeBody:
+      '14の指標の投票で韓国株の雰囲気を6つの表情で示し、理由をやさしい言葉でお伝えします。',
+    welcomeGrant: 'ようこそ！アリ%{antCount}匹をプレゼントしました',
+    acknowledge: '確認して始める',
+    refreshing: '直近の株価を取得しています',
+    storageFailedTitle: '保存データを読み込めませんでした',
+    renderFailedTitle: '画面を表示できませんでした',
+    dataIsSafe: 'お気に入りとアリはそのままです。もう一度お試しください。',
+    recordQuarantined: '一部の保存データを開けなかったため、別に保管しました。',
+    refreshFailure: {
+      unreachable: '株価を更新できませんでした。',
+      someStocksFailed: '一部の銘柄の株価を取得できませんでした。',
+    },
+    notFoundTitle: 'ページが見つかりません',
+    notFoundBody: 'リンクのアドレスや銘柄コードをご確認ください。',
+    goHome: 'ホームへ',
+  },
+  zh: {
+    welcomeTitle: '不用看懂图表，\n看表情就好。',
+    welcomeBody: '14项指标投票，用六种表情呈现每只韩国股票的情绪，并用大白话说明原因。',
+    welcomeGrant: '已送上%{antCount}只蚂蚁作为见面礼',
+    acknowledge: '我已了解，开始使用',
+    refreshing: '正在获取最新行情',
+    storageFailedTitle: '无法读取已保存的数据',
+    renderFailedTitle: '无法显示此页面',
+    dataIsSafe: '自选和蚂蚁都还在，请重试。',
+    recordQuarantined: '部分已保存的数据无法打开，已另行保留。',
+    refreshFailure: { unreachable: '行情更新失败。', someStocksFailed: '部分股票的行情获取失败。' },
+    notFoundTitle: '页面不存在',
+    notFoundBody: '请检查链接地址或股票代码。',
+    goHome: '回到首页',
+  },
+});

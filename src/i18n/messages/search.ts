@@ -1,0 +1,48 @@
+import { defineMessages } from '../defineMessages';
+
+export const search = defineMessages({
+  ko: {
+    title: '검색',
+    fieldLabel: '종목명, 초성 또는 코드',
+    clearField: '검색어 지우기',
+    recent: '최근 검색',
+    clearRecent: '모두 지우기',
+    hintTitle: '어떤 종목이 궁금하세요?',
+    hintBody: '삼성전자, ㅅㅅㅈㅈ, 삼전, 005930 모두 찾을 수 있어요.',
+    noMatchTitle: '일치하는 상장 종목이 없어요',
+    noMatchBody: '이름을 짧게 줄이거나 6자리 코드로 찾아보세요.',
+  },
+  en: {
+    title: 'Search',
+    fieldLabel: 'Stock name or code',
+    clearField: 'Clear search text',
+    recent: 'Recent searches',
+    clearRecent: 'Clear all',
+    hintTitle: 'Which stock are you curious about?',
+    hintBody: 'Type it in Korean or English, or by code: samsung, 005930.',
+    noMatchTitle: 'No listed stock matches',
+    noMatchBody: 'Try a shorter name or the 6-character code.',
+  },
+  ja: {
+    title: '検索',
+    fieldLabel: '銘柄名またはコード',
+    clearField: '入力を消去',
+    recent: '最近の検索',
+    clearRecent: 'すべて消去',
+    hintTitle: 'どの銘柄が気になりますか？',
+    hintBody: '韓国語、英語、コードで探せます（例: samsung、005930）。',
+    noMatchTitle: '該当する上場銘柄がありません',
+    noMatchBody: '名前を短くするか、6桁のコードでお試しください。',
+  },
+  zh: {
+    title: '搜索',
+    fieldLabel: '股票名称或代码',
+    clearField: '清除输入',
+    recent: '最近搜索',
+    clearRecent: '全部清除',
+    hintTitle: '想看哪只股票？',
+    hintBody: '可用韩文、英文或代码搜索，如 samsung、005930。',
+    noMatchTitle: '没有匹配的上市股票',
+    noMatchBody: '请缩短名称或输入6位代码再试。',
+  },
+});

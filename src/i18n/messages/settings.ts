@@ -1,0 +1,68 @@
+import { defineMessages } from '../defineMessages';
+
+export const settings = defineMessages({
+  ko: {
+    title: '설정',
+    language: '언어',
+    voiceSection: '음성',
+    voiceOn: '음성 해설',
+    voiceRate: '말하기 속도',
+    subtitles: '자막',
+    alertSection: '알림',
+    fearAlertsBody: '관심종목이 공포 단계에 들어서면 알려드려요',
+    aboutSection: '앱 정보',
+    disclaimer: '투자 유의사항',
+    reset: '데이터 초기화',
+    resetBody:
+      '관심종목, 설정, 최근 검색, 알림 기록과 저장된 시세를 지워요. 되돌릴 수 없어요. 개미, 이용권, 구독은 그대로 남아요.',
+    resetConfirm: '초기화',
+  },
+  en: {
+    title: 'Settings',
+    language: 'Language',
+    voiceSection: 'Voice',
+    voiceOn: 'Voice commentary',
+    voiceRate: 'Speaking rate',
+    subtitles: 'Subtitles',
+    alertSection: 'Alerts',
+    fearAlertsBody: 'Tells you when a favourite enters Fear',
+    aboutSection: 'About',
+    disclaimer: 'Disclaimer',
+    reset: 'Reset local data',
+    resetBody:
+      'This clears your favourites, settings, recent searches, alert history and saved prices, and can’t be undone. Your Ants, passes and subscription stay.',
+    resetConfirm: 'Reset',
+  },
+  ja: {
+    title: '設定',
+    language: '言語',
+    voiceSection: '音声',
+    voiceOn: '音声解説',
+    voiceRate: '話す速さ',
+    subtitles: '字幕',
+    alertSection: '通知',
+    fearAlertsBody: 'お気に入りが恐怖に入るとお知らせします',
+    aboutSection: 'このアプリについて',
+    disclaimer: '免責事項',
+    reset: 'データを初期化',
+    resetBody:
+      'お気に入り、設定、最近の検索、通知履歴、保存した株価を消去します。元に戻せません。アリ、パス、サブスクリプションは残ります。',
+    resetConfirm: '初期化する',
+  },
+  zh: {
+    title: '设置',
+    language: '语言',
+    voiceSection: '语音',
+    voiceOn: '语音解说',
+    voiceRate: '语速',
+    subtitles: '字幕',
+    alertSection: '提醒',
+    fearAlertsBody: '自选股进入恐惧阶段时提醒',
+    aboutSection: '关于',
+    disclaimer: '免责声明',
+    reset: '重置本地数据',
+    resetBody:
+      '将清除自选、设置、最近搜索、提醒记录和已保存的行情，且无法撤销。蚂蚁、通行证和订阅会保留。',
+    resetConfirm: '重置',
+  },
+});
