@@ -1,0 +1,39 @@
+import { Text, type GetProps } from '@tamagui/core';
+import type { ReactNode } from 'react';
+import { useTranslator } from '@/src/i18n';
+import {
+  FONT_WEIGHTS,
+  TEXT_STYLES,
+  type ColorName,
+  type FontWeight,
+  type TextVariant,
+} from '@/src/theme';
+
+export interface AppTextProps extends Omit<GetProps<typeof Text>, 'color'> {
+  variant?: TextVariant;
+  weight?: FontWeight;
+  color?: ColorName;
+}
+
+export function AppText({
+  variant = 'body',
+  weight = 'regular',
+  color = 'text',
+  ...textProps
+}: AppTextProps): ReactNode {
+  const { language } = useTranslator();
+  // Pretendard has one family for each weight, and no Chinese characters.
+  const font =
+    language === 'ja' || language === 'zh'
+      ? ({ fontFamily: 'system', fontWeight: FONT_WEIGHTS[weight] } as const)
+      : { fontFamily: weight };
+  return (
+    <Text
+      {...font}
+      {...TEXT_STYLES[variant]}
+      color={color}
+      lineBreakStrategyIOS="hangul-word"
+      {...textProps}
+    />
+  );
+}

@@ -1,0 +1,8 @@
+import { styled, View } from '@tamagui/core';
+
+export const Card = styled(View, {
+  backgroundColor: 'card',
+  borderRadius: 'card',
+  padding: 'lg',
+  gap: 'md',
+});

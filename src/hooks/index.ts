@@ -1,0 +1,3 @@
+export * from './useCurrentTime';
+export * from './useDebouncedValue';
+export * from './useReportSaveResult';
