@@ -1,2 +1,3 @@
 export * from './sector';
 export * from './stock';
+export * from './specialListing';

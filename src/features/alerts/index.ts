@@ -1,0 +1,2 @@
+export { AlertBanner } from './AlertBanner';
+export { PermissionHint } from './PermissionHint';

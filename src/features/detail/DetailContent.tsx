@@ -1,0 +1,61 @@
+import { View } from '@tamagui/core';
+import { memo, type ReactNode } from 'react';
+import { ScreenContent, Section } from '@/src/components';
+import type { Analysis, CandleSet, Stock } from '@/src/domain';
+import { AdBanner } from '@/src/features/ads';
+import { PriceLineChart } from '@/src/features/charts';
+import { DisclaimerFooter } from '@/src/features/stocks';
+import { FeatureEntry } from '@/src/features/wallet';
+import { useTranslator } from '@/src/i18n';
+import { CautionNotices } from './CautionNotices';
+import { DrawdownSection } from './DrawdownSection';
+import { IndicatorsSection } from './IndicatorsSection';
+import { ReasonsSection } from './ReasonsSection';
+import { NoStageCard, StageCard } from './StageCard';
+import { PastStagesSection, TimeframesSection } from './StageSections';
+import { StockFacts, StockPrice } from './StockSummary';
+
+interface DetailContentProps {
+  stock: Stock | undefined;
+  analysis: Analysis;
+  candleSet: CandleSet;
+}
+
+/** Memoized, so that each subtitle of the voice commentary does not render it again. */
+export const DetailContent = memo(function DetailContent({
+  stock,
+  analysis,
+  candleSet,
+}: DetailContentProps): ReactNode {
+  const { translate } = useTranslator();
+  const { code, combined } = analysis;
+  return (
+    <ScreenContent>
+      <View gap="md">
+        {stock && <StockPrice stock={stock} />}
+        <CautionNotices analysis={analysis} />
+        {combined === null ? <NoStageCard candleSet={candleSet} /> : <StageCard score={combined} />}
+      </View>
+      <ReasonsSection analysis={analysis} />
+      <TimeframesSection analysis={analysis} />
+      <PastStagesSection code={code} candleSet={candleSet} />
+      <Section title={translate('detail.priceLineTitle')}>
+        <PriceLineChart dailyCandles={candleSet.D} />
+      </Section>
+      <DrawdownSection analysis={analysis} historyStartDate={candleSet.M[0].date} />
+      <Section title={translate('detail.toolsTitle')}>
+        <View>
+          <FeatureEntry feature="FULLSCREEN" href={`/stock/${code}/chart`} />
+          <FeatureEntry feature="3D" href={`/stock/${code}/3d`} />
+          <FeatureEntry feature="HISTORY" href={`/stock/${code}/signals`} />
+        </View>
+      </Section>
+      <IndicatorsSection analysis={analysis} candleSet={candleSet} />
+      <AdBanner />
+      <View gap="sm">
+        {stock && <StockFacts stock={stock} />}
+        <DisclaimerFooter />
+      </View>
+    </ScreenContent>
+  );
+});

@@ -1,0 +1,74 @@
+import { View } from '@tamagui/core';
+import { useState, type ReactNode } from 'react';
+import { AppText, Card, Icon, Row, StageFace, Touchable } from '@/src/components';
+import { getFirstBadgeMonth, getStage, type CandleSet } from '@/src/domain';
+import { formatScore, formatYearMonth, UNKNOWN_VALUE, useTranslator } from '@/src/i18n';
+import { COMPACT_FONT_SCALE_LIMIT, STAGE_COLORS } from '@/src/theme';
+import { ScoreScale } from './ScoreScale';
+import { ScoreSheet } from './ScoreSheet';
+
+/** The large badge, with the combined `score` on the six-band scale. */
+export function StageCard({ score }: { score: number }): ReactNode {
+  const { translate } = useTranslator();
+  const [isSheetOpen, setIsSheetOpen] = useState(false);
+  const stage = getStage(score);
+  const scoreText = translate('detail.score', { score: formatScore(score) });
+  return (
+    <Card gap={0} paddingBottom="xs">
+      <Row gap="lg" marginBottom="xl">
+        <View
+          width={88}
+          height={88}
+          alignItems="center"
+          justifyContent="center"
+          borderRadius="sheet"
+          backgroundColor={STAGE_COLORS[stage].surface}
+        >
+          <StageFace stage={stage} size={52} />
+        </View>
+        <View flex={1} gap={2}>
+          <AppText
+            role="heading"
+            variant="hero"
+            weight="bold"
+            maxFontSizeMultiplier={COMPACT_FONT_SCALE_LIMIT}
+          >
+            {translate(`stage.name.${stage}`)}
+          </AppText>
+          <AppText color="secondaryText">{translate(`stage.summary.${stage}`)}</AppText>
+        </View>
+      </Row>
+      <ScoreScale score={score} />
+      <Touchable
+        label={`${scoreText}, ${translate('detail.scoreHelp.title')}`}
+        onPress={() => setIsSheetOpen(true)}
+        borderRadius="field"
+      >
+        <Row justifyContent="center" gap="xs">
+          <AppText weight="semibold">{scoreText}</AppText>
+          <Icon name="help-circle-outline" size={18} color="secondaryText" />
+        </Row>
+      </Touchable>
+      {isSheetOpen && <ScoreSheet onClose={() => setIsSheetOpen(false)} />}
+    </Card>
+  );
+}
+
+/** Replaces `StageCard` for a stock with too little history, and says when its badge begins. */
+export function NoStageCard({ candleSet }: { candleSet: CandleSet }): ReactNode {
+  const { language, translate } = useTranslator();
+  const month = formatYearMonth(getFirstBadgeMonth(candleSet), language);
+  return (
+    <Card alignItems="center" gap="xs">
+      <AppText aria-hidden variant="hero" weight="bold" color="secondaryText">
+        {UNKNOWN_VALUE}
+      </AppText>
+      <AppText role="heading" variant="title" weight="bold">
+        {translate('stage.status.insufficient')}
+      </AppText>
+      <AppText color="secondaryText" textAlign="center">
+        {translate('detail.firstBadge', { month })}
+      </AppText>
+    </Card>
+  );
+}

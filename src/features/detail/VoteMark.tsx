@@ -1,0 +1,29 @@
+import { View } from '@tamagui/core';
+import type { ReactNode } from 'react';
+import { AppText } from '@/src/components';
+import { getStage, type Vote } from '@/src/domain';
+import { formatSignedNumber, UNKNOWN_VALUE } from '@/src/i18n';
+import { COMPACT_FONT_SCALE_LIMIT, GREY_COLORS, STAGE_COLORS } from '@/src/theme';
+
+/** One vote, coloured like the stage of an equal score. Without `vote`, a dash. */
+export function VoteMark({ vote }: { vote: Vote | undefined }): ReactNode {
+  const colors = vote ? STAGE_COLORS[getStage(vote)] : GREY_COLORS;
+  return (
+    <View
+      width={36}
+      paddingVertical={5}
+      alignItems="center"
+      borderRadius="chip"
+      backgroundColor={vote === undefined ? undefined : colors.surface}
+    >
+      <AppText
+        variant="caption"
+        weight="bold"
+        color={colors.text}
+        maxFontSizeMultiplier={COMPACT_FONT_SCALE_LIMIT}
+      >
+        {vote === undefined ? UNKNOWN_VALUE : formatSignedNumber(vote)}
+      </AppText>
+    </View>
+  );
+}

@@ -1,0 +1,2 @@
+export { HeatmapScreen } from './HeatmapScreen';
+export { SectorScreen } from './SectorScreen';

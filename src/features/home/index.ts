@@ -1,0 +1,3 @@
+export { FavoritesScreen } from './FavoritesScreen';
+export { HomeTabs } from './HomeTabs';
+export { MarketScreen } from './MarketScreen';

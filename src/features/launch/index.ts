@@ -1,0 +1,3 @@
+export { LaunchGate } from './LaunchGate';
+export { NotFoundScreen } from './NotFoundScreen';
+export { RecoveryScreen } from './RecoveryScreen';

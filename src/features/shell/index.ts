@@ -1,0 +1,2 @@
+export { AppearanceProvider } from './AppearanceProvider';
+export { RootErrorBoundary, RootLayout } from './RootLayout';

@@ -1,0 +1,12 @@
+export { AnalysisPlaceholder } from './AnalysisPlaceholder';
+export { DisclaimerFooter } from './DisclaimerFooter';
+export { FavoriteButton } from './FavoriteButton';
+export { openStock } from './navigation';
+export { OfflineBanner } from './OfflineBanner';
+export { ListQuoteTime, QuoteTime } from './QuoteTime';
+export { RationaleLine } from './RationaleLine';
+export { StockList } from './StockList';
+export { StockListSkeleton } from './StockListSkeleton';
+export { StockRoute } from './StockRoute';
+export { selectBadgeState, selectStockName, type BadgeSources } from './stockRowViewModel';
+export { useStockAnalysis } from './useStockAnalysis';

@@ -1,0 +1,3 @@
+export { describeFeature } from './describeFeature';
+export { PaywallScreen } from './PaywallScreen';
+export { useIsSubscribed } from './useIsSubscribed';

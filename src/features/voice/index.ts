@@ -1,0 +1,3 @@
+export { Subtitles } from './Subtitles';
+export { useVoicePlayer } from './useVoicePlayer';
+export { VoiceButton } from './VoiceButton';

@@ -1,0 +1,4 @@
+export { BalanceButton } from './BalanceButton';
+export { FeatureEntry } from './FeatureEntry';
+export { FeatureGate } from './FeatureGate';
+export { WalletScreen } from './WalletScreen';
