@@ -96,6 +96,11 @@ export class FakeBackend {
     return stock;
   }
 
+  /** Returns the items of all batch requests so far: a code, or a code with the client's cursor. */
+  listBatchItems(): string[] {
+    return this.requests.flatMap(({ params }) => params.stocks?.split(',') ?? []);
+  }
+
   /** Delays matching responses, as computed at request time, until released or timed out. */
   holdResponses(shouldHold: (request: FakeRequest) => boolean = () => true): void {
     this.shouldHold = shouldHold;

@@ -1,5 +1,5 @@
-/** Short enough that three concurrent tasks together block the event loop for less than 50 ms. */
-const SLICE_DURATION_MS = 10;
+/** Half a frame, so that several concurrent tasks together still block for less than 50 ms. */
+const SLICE_DURATION_MS = 8;
 
 interface SliceOptions {
   /** Receives the last value that the generator yielded in each unfinished slice. */

@@ -7,6 +7,9 @@ import type { SubscriptionModule } from '../wallet/subscriptionModule';
 import type { WalletModule } from '../wallet/walletModule';
 import type { LifecycleSlice } from './LifecycleSlice';
 
+/** An older refresh was suspended with the app, so its responses can be hours old. */
+const MAX_SHARED_REFRESH_AGE_MS = 30_000;
+
 interface Modules {
   alerts: FearAlerts;
   market: MarketModule;
@@ -20,6 +23,7 @@ export function createLifecycleSlice(
   { alerts, market, user, wallet, subscription }: Modules,
 ): LifecycleSlice {
   let marketRefresh = Promise.resolve();
+  let marketRefreshStartTime = 0;
   let hasConnectivityListener = false;
 
   function handleConnectivityChange(isConnected: boolean): void {
@@ -42,12 +46,19 @@ export function createLifecycleSlice(
     setState({ loadStatus: isLoaded ? 'loaded' : 'failed' });
   });
 
+  async function refreshMarket(): Promise<void> {
+    const currentTime = services.clock.getTime().getTime();
+    if (currentTime - marketRefreshStartTime > MAX_SHARED_REFRESH_AGE_MS) await marketRefresh;
+    marketRefreshStartTime = currentTime;
+    marketRefresh = market.getSession().refreshMarket();
+    await marketRefresh;
+  }
+
   async function refreshData(): Promise<void> {
     setState({ refreshProgress: getState().refreshProgress ?? 0 });
     await loadStoredData();
-    marketRefresh = market.getSession().refreshMarket();
     await Promise.all([
-      marketRefresh,
+      refreshMarket(),
       subscription.refreshEntitlement(),
       alerts.refreshPermission(),
     ]);

@@ -28,7 +28,7 @@ export function createMarketModule(context: StoreContext, onStages: StageListene
       ...EMPTY_MARKET_STATE,
       isOffline: false,
       setVisibleCodes: (codes) => session.visibleRows.setCodes(codes),
-      setVisibleMarket: (market) => session.visibleRows.setMarket(market),
+      setVisibleMarket: (market) => session.showMarket(market),
       addStocks: (stocks) => session.directory.addUnknownStocks(stocks),
       async readCachedCandles(code) {
         await session.loadCache();

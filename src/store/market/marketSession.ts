@@ -1,5 +1,5 @@
 import { createApiClient } from '@/src/api';
-import { MARKETS } from '@/src/domain';
+import { MARKETS, type Market } from '@/src/domain';
 import type { AppState, StoreContext } from '../AppState';
 import { createCacheStorage } from '../persistence/cacheStorage';
 import { createBadgeCache } from './badgeCache';
@@ -20,6 +20,8 @@ export interface MarketSession {
   loadCache(): Promise<void>;
   /** Concurrent refreshes share their requests. Never rejects. */
   refreshMarket(): Promise<void>;
+  /** Also fetches the market's list if an interrupted refresh left it missing. */
+  showMarket(market: Market): void;
   /** Reports the current stage of a newly starred stock, fetching it if necessary. */
   trackFavorite(code: string): Promise<void>;
   /** Cancels the requests and removes the cached data. */
@@ -82,6 +84,7 @@ export function createMarketSession(store: StoreContext, onStages: StageListener
   }
 
   async function refreshMarket(): Promise<void> {
+    await loadCache();
     const refresh = { hasReportedFailure: false };
     latestRefresh = refresh;
     function setProgress(refreshProgress: number | null): void {
@@ -99,8 +102,9 @@ export function createMarketSession(store: StoreContext, onStages: StageListener
     await trackProgress(steps, setProgress);
     setProgress(null);
 
-    const otherMarkets = MARKETS.filter((market) => market !== visibleMarket);
-    if (!getState().isOffline) await Promise.all(otherMarkets.map(directory.refreshList));
+    for (const market of MARKETS) {
+      if (market !== visibleMarket && !getState().isOffline) await directory.refreshList(market);
+    }
   }
 
   return {
@@ -109,6 +113,11 @@ export function createMarketSession(store: StoreContext, onStages: StageListener
     visibleRows,
     loadCache,
     refreshMarket,
+    showMarket(market) {
+      visibleRows.setMarket(market);
+      const isListMissing = getState().codesByMarket[market] === null;
+      if (isListMissing && latestRefresh.hasReportedFailure) void directory.refreshList(market);
+    },
     async trackFavorite(code) {
       await loadCache();
       await directory.saveUserStocks();
