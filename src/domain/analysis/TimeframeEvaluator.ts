@@ -2,8 +2,8 @@ import type { Candle, Timeframe } from '../candles/candle';
 import { CandleSeries } from '../indicators/CandleSeries';
 import { INDICATOR_CLASSES } from '../indicators/createIndicator';
 import type { Indicator } from '../indicators/Indicator';
-import { INDICATOR_IDS, type IndicatorVote, type Vote } from './analysis';
-import { hasLowVolatility, LOW_VOLATILITY_EXEMPT_IDS } from './lowVolatility';
+import { INDICATOR_IDS, type IndicatorId, type IndicatorVote } from './analysis';
+import { getSuppressedIds } from './lowVolatility';
 import { getVoteDirection } from './votes';
 
 const MIN_VOTE_COUNT = 3;
@@ -11,72 +11,80 @@ const MIN_VOTE_COUNT = 3;
 /** The fewest candles on which `MIN_VOTE_COUNT` indicators have a vote. */
 export const MIN_SCORE_CANDLE_COUNT = 5;
 
+interface TimeframeResult {
+  score: number | null;
+  votes: IndicatorVote[];
+}
+
 /** Evaluates the 14 indicators on the last of `candles`, which are those of one timeframe. */
 export class TimeframeEvaluator {
   private readonly series: CandleSeries;
   private readonly indicators: Indicator[];
-  /** One element for each indicator; null is insufficient history. */
-  private readonly votes: (Vote | null)[] = [];
-  private isLowVolatility = false;
+  private readonly indicatorsWithColumns: Indicator[];
+  private suppressedIds: ReadonlySet<IndicatorId> | null = null;
+  private lastIndex = -1;
+  /** The indicators that have enough candles for a vote. */
+  private availableIndicators: Indicator[] = [];
 
   constructor(candles: readonly Candle[]) {
     this.series = new CandleSeries(candles);
     this.indicators = INDICATOR_IDS.map((id) => new INDICATOR_CLASSES[id](this.series));
-    this.updateVotes(0);
+    this.indicatorsWithColumns = this.indicators.filter((indicator) => indicator.updateColumns);
+    this.updateColumns(0);
   }
 
-  /** Evaluates again after the candles from `startIndex` on were replaced or appended. */
-  updateVotes(startIndex: number): void {
-    const { series, indicators, votes } = this;
-    const lastIndex = series.candles.length - 1;
+  /** Must be called after the candles from `startIndex` on were replaced or appended. */
+  updateColumns(startIndex: number): void {
+    const { series, indicators, indicatorsWithColumns } = this;
     series.updateColumns(startIndex);
-    this.isLowVolatility = hasLowVolatility(series.closes);
-    for (let indicatorIndex = 0; indicatorIndex < indicators.length; indicatorIndex++) {
-      const indicator = indicators[indicatorIndex];
-      indicator.updateColumns(startIndex);
-      const vote = indicator.getVote(lastIndex);
-      votes[indicatorIndex] = vote !== null && this.isSuppressed(indicator) ? 0 : vote;
+    for (let index = 0; index < indicatorsWithColumns.length; index++) {
+      indicatorsWithColumns[index].updateColumns?.(startIndex);
+    }
+    const isAppended = series.candles.length - 1 > this.lastIndex;
+    this.lastIndex = series.candles.length - 1;
+    this.suppressedIds = getSuppressedIds(series.closes);
+    if (isAppended && this.availableIndicators.length < indicators.length) {
+      this.availableIndicators = indicators.filter((indicator) =>
+        indicator.hasVote(this.lastIndex),
+      );
     }
   }
 
-  /** Returns the mean of the available votes, or null with fewer than 3. */
-  getScore(): number | null {
-    const { votes } = this;
+  /** Returns the score of `computeResult` without allocating its votes. */
+  computeScore(): number | null {
+    const { availableIndicators, suppressedIds, lastIndex } = this;
     let voteSum = 0;
-    let voteCount = 0;
-    for (let indicatorIndex = 0; indicatorIndex < votes.length; indicatorIndex++) {
-      const vote = votes[indicatorIndex];
-      if (vote === null) continue;
-      voteSum += vote;
-      voteCount++;
+    for (let index = 0; index < availableIndicators.length; index++) {
+      const indicator = availableIndicators[index];
+      if (!suppressedIds?.has(indicator.id)) voteSum += indicator.computeVote(lastIndex);
     }
-    return voteCount < MIN_VOTE_COUNT ? null : voteSum / voteCount;
+    return this.computeMeanVote(voteSum);
   }
 
-  listVotes(code: string, timeframe: Timeframe): IndicatorVote[] {
-    const lastIndex = this.series.candles.length - 1;
-    const indicatorVotes: IndicatorVote[] = [];
-    this.indicators.forEach((indicator, indicatorIndex) => {
-      const vote = this.votes[indicatorIndex];
-      if (vote === null) return;
+  /** Returns the available votes and their mean, which is null with fewer than 3. */
+  computeResult(code: string, timeframe: Timeframe): TimeframeResult {
+    let voteSum = 0;
+    const votes = this.availableIndicators.map((indicator) => {
+      const { id } = indicator;
+      const { vote, value } = indicator.computeReading(this.lastIndex);
+      const isSuppressed = this.suppressedIds?.has(id);
       const indicatorVote: IndicatorVote = {
         code,
         timeframe,
-        indicatorId: indicator.id,
-        vote,
-        rationaleKey: this.isSuppressed(indicator)
-          ? 'lowVolatility'
-          : `${indicator.id}.${getVoteDirection(vote)}`,
-        params: indicator.getParams(lastIndex),
+        indicatorId: id,
+        vote: isSuppressed ? 0 : vote,
+        rationaleKey: isSuppressed ? 'lowVolatility' : `${id}.${getVoteDirection(vote)}`,
+        params: indicator.getParams(this.lastIndex),
       };
-      const value = indicator.getValue(lastIndex);
       if (value !== null) indicatorVote.value = value;
-      indicatorVotes.push(indicatorVote);
+      voteSum += indicatorVote.vote;
+      return indicatorVote;
     });
-    return indicatorVotes;
+    return { score: this.computeMeanVote(voteSum), votes };
   }
 
-  private isSuppressed(indicator: Indicator): boolean {
-    return this.isLowVolatility && !LOW_VOLATILITY_EXEMPT_IDS.has(indicator.id);
+  private computeMeanVote(voteSum: number): number | null {
+    const voteCount = this.availableIndicators.length;
+    return voteCount < MIN_VOTE_COUNT ? null : voteSum / voteCount;
   }
 }

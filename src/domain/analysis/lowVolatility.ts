@@ -1,30 +1,30 @@
-import { compareNumbers } from '../indicators/compareNumbers';
-import type { IndicatorId } from './analysis';
+import { isAbove } from '../indicators/compareNumbers';
+import { INDICATOR_IDS, type IndicatorId } from './analysis';
 
 const CHANGE_COUNT = 14;
-const MIN_MEAN_CHANGE_PCT = 0.3;
+const MIN_MEAN_CHANGE_RATIO = 0.003;
 
-/** The indicators that keep their vote when the price barely moves. */
-export const LOW_VOLATILITY_EXEMPT_IDS: ReadonlySet<IndicatorId> = new Set([
-  'rsi',
-  'movingAverageCross',
-  'sma200',
-  'supertrend',
-]);
+const EXEMPT_IDS: IndicatorId[] = ['rsi', 'movingAverageCross', 'sma200', 'supertrend'];
+const SUPPRESSED_IDS = new Set(INDICATOR_IDS.filter((id) => !EXEMPT_IDS.includes(id)));
 
-/**
- * Returns whether the mean absolute change of the last 14 `closes` is below 0.3% of the last one.
- * Without this rule the steady rise of a money-market ETF would read as Extreme Greed.
- */
-export function hasLowVolatility(closes: readonly number[]): boolean {
+/** Returns whether the mean absolute change of the last 14 `closes` is below 0.3% of the last. */
+function hasLowVolatility(closes: readonly number[]): boolean {
   const lastIndex = closes.length - 1;
   const changeCount = Math.min(CHANGE_COUNT, lastIndex);
   if (changeCount < 1) return false;
+  const minChangeSum = MIN_MEAN_CHANGE_RATIO * closes[lastIndex] * changeCount;
+  const stopIndex = lastIndex - changeCount;
   let changeSum = 0;
-  for (let index = lastIndex - changeCount + 1; index <= lastIndex; index++) {
-    const change = closes[index] - closes[index - 1];
-    changeSum += change < 0 ? -change : change;
+  for (let index = lastIndex; index > stopIndex && changeSum < minChangeSum; index--) {
+    changeSum += Math.abs(closes[index] - closes[index - 1]);
   }
-  const meanChangePct = (100 * changeSum) / changeCount / closes[lastIndex];
-  return compareNumbers(meanChangePct, MIN_MEAN_CHANGE_PCT) < 0;
+  return isAbove(minChangeSum, changeSum);
+}
+
+/**
+ * Returns the indicators whose vote is 0 because the price barely moves, or null if it does move.
+ * Without this rule the steady rise of a money-market ETF would read as Extreme Greed.
+ */
+export function getSuppressedIds(closes: readonly number[]): ReadonlySet<IndicatorId> | null {
+  return hasLowVolatility(closes) ? SUPPRESSED_IDS : null;
 }

@@ -1,8 +1,7 @@
 import type { Candle } from '../candles/candle';
-import { ExponentialAverage } from './ExponentialAverage';
 
-export const ATR_PERIOD = 14;
-export const RSI_PERIOD = 14;
+/** The period of the ATR and of the RSI. */
+export const WILDER_PERIOD = 14;
 
 export interface PriceRange {
   low: number;
@@ -11,36 +10,55 @@ export interface PriceRange {
 
 /** The candles of one timeframe, with the columns that more than one indicator reads. */
 export class CandleSeries {
-  readonly closes: number[] = [];
-  readonly trueRanges: number[] = [];
-  private readonly gains: number[] = [];
-  private readonly losses: number[] = [];
+  readonly closes: number[];
+  /** A true range, a gain and a loss exist from index 1 on. */
+  readonly trueRanges: number[];
   /** `closeSums[count]` is the sum of the first `count` closes. */
-  private readonly closeSums = [0];
-  private readonly atr = ExponentialAverage.createWilderAverage(this.trueRanges, ATR_PERIOD);
-  private readonly averageGain = ExponentialAverage.createWilderAverage(this.gains, RSI_PERIOD);
-  private readonly averageLoss = ExponentialAverage.createWilderAverage(this.losses, RSI_PERIOD);
+  private readonly closeSums: number[];
+  private readonly atrs: number[];
+  private readonly averageGains: number[];
+  private readonly averageLosses: number[];
 
-  constructor(readonly candles: readonly Candle[]) {}
+  constructor(readonly candles: readonly Candle[]) {
+    this.closes = new Array(candles.length);
+    this.trueRanges = new Array(candles.length);
+    this.closeSums = new Array(candles.length + 1);
+    this.closeSums[0] = 0;
+    this.atrs = new Array(candles.length);
+    this.averageGains = new Array(candles.length);
+    this.averageLosses = new Array(candles.length);
+  }
 
   /** Recomputes the columns from `startIndex` to the last candle. */
   updateColumns(startIndex: number): void {
-    const { candles, closes, closeSums, trueRanges, gains, losses } = this;
+    const { candles, closes, closeSums, trueRanges, atrs, averageGains, averageLosses } = this;
     const candleCount = candles.length;
+    let closeSum = closeSums[startIndex];
+    let previousClose = startIndex > 0 ? closes[startIndex - 1] : 0;
+    let atr = startIndex > 0 ? atrs[startIndex - 1] : 0;
+    let gain = startIndex > 0 ? averageGains[startIndex - 1] : 0;
+    let loss = startIndex > 0 ? averageLosses[startIndex - 1] : 0;
     for (let index = startIndex; index < candleCount; index++) {
       const { high, low, close } = candles[index];
-      const previousClose = index > 0 ? closes[index - 1] : close;
+      if (index > 0) {
+        const trueHigh = high > previousClose ? high : previousClose;
+        const trueLow = low < previousClose ? low : previousClose;
+        const trueRange = trueHigh - trueLow;
+        // Dividing by the input count makes a Wilder average start as the simple mean.
+        const divisor = index < WILDER_PERIOD ? index : WILDER_PERIOD;
+        atr += (trueRange - atr) / divisor;
+        gain += ((close > previousClose ? close - previousClose : 0) - gain) / divisor;
+        loss += ((close < previousClose ? previousClose - close : 0) - loss) / divisor;
+        trueRanges[index] = trueRange;
+      }
+      closeSum += close;
       closes[index] = close;
-      closeSums[index + 1] = closeSums[index] + close;
-      gains[index] = close > previousClose ? close - previousClose : 0;
-      losses[index] = close < previousClose ? previousClose - close : 0;
-      const trueHigh = high > previousClose ? high : previousClose;
-      const trueLow = low < previousClose ? low : previousClose;
-      trueRanges[index] = trueHigh - trueLow;
+      closeSums[index + 1] = closeSum;
+      atrs[index] = atr;
+      averageGains[index] = gain;
+      averageLosses[index] = loss;
+      previousClose = close;
     }
-    this.atr.updateValues(startIndex);
-    this.averageGain.updateValues(startIndex);
-    this.averageLoss.updateValues(startIndex);
   }
 
   /** Returns whether there are `candleCount` candles that end at `index`. */
@@ -49,20 +67,22 @@ export class CandleSeries {
   }
 
   getSma(index: number, period: number): number | null {
-    if (!this.hasWindow(index, period)) return null;
-    return (this.closeSums[index + 1] - this.closeSums[index + 1 - period]) / period;
+    const { closeSums } = this;
+    const count = index + 1;
+    if (count < period || count >= closeSums.length) return null;
+    return (closeSums[count] - closeSums[count - period]) / period;
   }
 
   /** Returns `priceChange` in units of the ATR at `index` (14 or more), or 0 if that ATR is 0. */
   divideByAtr(index: number, priceChange: number): number {
-    const atr = this.atr.values[index];
+    const atr = this.atrs[index];
     return atr === 0 ? 0 : priceChange / atr;
   }
 
   /** Returns the RSI at `index` (14 or more); 50 if the close has never changed. */
   getRsi(index: number): number {
-    const gain = this.averageGain.values[index];
-    const loss = this.averageLoss.values[index];
+    const gain = this.averageGains[index];
+    const loss = this.averageLosses[index];
     return gain + loss === 0 ? 50 : (100 * gain) / (gain + loss);
   }
 

@@ -1,8 +1,8 @@
 import type { Vote } from '../analysis/analysis';
-import { RSI_PERIOD } from './CandleSeries';
+import { WILDER_PERIOD } from './CandleSeries';
 import { compareNumbers } from './compareNumbers';
+import { EventAgeColumn } from './EventAgeColumn';
 import { Indicator } from './Indicator';
-import { LazyColumn } from './LazyColumn';
 
 /** 1 is bullish and reads lows; -1 is bearish and reads highs. */
 type DivergenceDirection = 1 | -1;
@@ -26,52 +26,55 @@ export interface DivergenceLine {
  */
 export class Divergence extends Indicator {
   readonly id = 'divergence';
+  readonly rsiPeriod = WILDER_PERIOD;
   /** A pivot is the extreme of this many candles on each side, and is confirmed by the last. */
   readonly pivotRadius = 5;
   readonly maxPivotDistance = 60;
   readonly lookbackCount = 10;
   readonly minimumCandleCount = 30;
 
-  private readonly confirmedLines = new LazyColumn((index) => {
-    const pivotIndex = index - this.pivotRadius;
-    return [this.findLine(pivotIndex, 1), this.findLine(pivotIndex, -1)].filter(
-      (line) => line !== null,
-    );
-  });
+  private readonly confirmationAges = new EventAgeColumn(
+    this.lookbackCount - 1,
+    (index) => this.listConfirmedLines(index).length > 0,
+  );
 
   updateColumns(startIndex: number): void {
-    this.confirmedLines.invalidateValues(startIndex);
+    this.confirmationAges.invalidateValues(startIndex);
   }
 
   getRsi(index: number): number | null {
-    return this.series.hasWindow(index, RSI_PERIOD + 1) ? this.series.getRsi(index) : null;
+    return this.series.hasWindow(index, this.rsiPeriod + 1) ? this.series.getRsi(index) : null;
   }
 
   /** Returns the divergences that the candle at `index` confirms: at most one in each direction. */
-  listConfirmedLines(index: number): readonly DivergenceLine[] {
-    return this.series.hasWindow(index, 1) ? this.confirmedLines.getValue(index) : [];
+  listConfirmedLines(index: number): DivergenceLine[] {
+    const lines: DivergenceLine[] = [];
+    if (index >= this.series.candles.length) return lines;
+    const bullishLine = this.findLine(index - this.pivotRadius, 1);
+    const bearishLine = this.findLine(index - this.pivotRadius, -1);
+    if (bullishLine) lines.push(bullishLine);
+    if (bearishLine) lines.push(bearishLine);
+    return lines;
   }
 
   protected computeValue(index: number): number | null {
-    for (let age = 0; age < this.lookbackCount; age++) {
-      const lineCount = this.confirmedLines.getValue(index - age).length;
-      // A bullish and a bearish divergence on one candle cancel each other.
-      if (lineCount > 0) return lineCount === 1 ? age : null;
-    }
-    return null;
+    return this.computeVote(index) === 0 ? null : this.confirmationAges.getAge(index);
   }
 
-  protected computeVote(index: number): Vote {
-    const age = this.computeValue(index);
-    return age === null ? 0 : this.confirmedLines.getValue(index - age)[0].direction;
+  computeVote(index: number): Vote {
+    const age = this.confirmationAges.getAge(index);
+    if (age === null) return 0;
+    const lines = this.listConfirmedLines(index - age);
+    // A bullish and a bearish divergence on one candle cancel each other.
+    return lines.length === 1 ? lines[0].direction : 0;
   }
 
   private findLine(endIndex: number, direction: DivergenceDirection): DivergenceLine | null {
-    const end = this.findPivot(endIndex, direction);
-    if (!end) return null;
-    for (let distance = 1; distance <= this.maxPivotDistance; distance++) {
-      const start = this.findPivot(endIndex - distance, direction);
-      if (!start) continue;
+    if (!this.isPivot(endIndex, direction)) return null;
+    for (let distance = this.pivotRadius + 1; distance <= this.maxPivotDistance; distance++) {
+      if (!this.isPivot(endIndex - distance, direction)) continue;
+      const start = this.createPivot(endIndex - distance, direction);
+      const end = this.createPivot(endIndex, direction);
       const isDivergence =
         compareNumbers(start.price, end.price) === direction &&
         compareNumbers(end.rsi, start.rsi) === direction;
@@ -80,19 +83,25 @@ export class Divergence extends Indicator {
     return null;
   }
 
-  /** Of equal extremes, the first is the pivot. */
-  private findPivot(index: number, direction: DivergenceDirection): Pivot | null {
-    if (index < RSI_PERIOD) return null;
-    const price = this.getExtreme(index, direction);
+  /** A pivot must have an RSI. Of equal extremes, the first is the pivot. */
+  private isPivot(index: number, direction: DivergenceDirection): boolean {
+    if (index < this.rsiPeriod) return false;
+    const { candles } = this.series;
+    const { low, high } = candles[index];
     for (let distance = 1; distance <= this.pivotRadius; distance++) {
-      if (direction * (this.getExtreme(index - distance, direction) - price) <= 0) return null;
-      if (direction * (this.getExtreme(index + distance, direction) - price) < 0) return null;
+      const before = candles[index - distance];
+      const after = candles[index + distance];
+      const isExtreme =
+        direction > 0
+          ? low < before.low && low <= after.low
+          : high > before.high && high >= after.high;
+      if (!isExtreme) return false;
     }
-    return { index, price, rsi: this.series.getRsi(index) };
+    return true;
   }
 
-  private getExtreme(index: number, direction: DivergenceDirection): number {
-    const candle = this.series.candles[index];
-    return direction > 0 ? candle.low : candle.high;
+  private createPivot(index: number, direction: DivergenceDirection): Pivot {
+    const { low, high } = this.series.candles[index];
+    return { index, price: direction > 0 ? low : high, rsi: this.series.getRsi(index) };
   }
 }

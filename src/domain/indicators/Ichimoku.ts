@@ -1,7 +1,7 @@
 import type { Vote } from '../analysis/analysis';
 import { compareNumbers } from './compareNumbers';
 import { Indicator } from './Indicator';
-import { LazyColumn } from './LazyColumn';
+import { PriceRangeColumn } from './PriceRangeColumn';
 
 export interface IchimokuCloud {
   spanA: number;
@@ -21,9 +21,9 @@ export class Ichimoku extends Indicator {
   readonly displacement = 25;
   readonly minimumCandleCount = this.spanBPeriod + this.displacement;
 
-  private readonly conversionLine = this.createMidpointColumn(this.conversionPeriod);
-  private readonly baseLine = this.createMidpointColumn(this.basePeriod);
-  private readonly spanBLine = this.createMidpointColumn(this.spanBPeriod);
+  private readonly conversionLine = new PriceRangeColumn(this.series, this.conversionPeriod);
+  private readonly baseLine = new PriceRangeColumn(this.series, this.basePeriod);
+  private readonly spanBLine = new PriceRangeColumn(this.series, this.spanBPeriod);
 
   updateColumns(startIndex: number): void {
     this.conversionLine.invalidateValues(startIndex);
@@ -33,11 +33,11 @@ export class Ichimoku extends Indicator {
 
   getConversionLine(index: number): number | null {
     const { series, conversionPeriod, conversionLine } = this;
-    return series.hasWindow(index, conversionPeriod) ? conversionLine.getValue(index) : null;
+    return series.hasWindow(index, conversionPeriod) ? conversionLine.getMidpoint(index) : null;
   }
 
   getBaseLine(index: number): number | null {
-    return this.series.hasWindow(index, this.basePeriod) ? this.baseLine.getValue(index) : null;
+    return this.series.hasWindow(index, this.basePeriod) ? this.baseLine.getMidpoint(index) : null;
   }
 
   /** Returns the spans drawn at `index`, which can be up to `displacement` past the last candle. */
@@ -50,28 +50,22 @@ export class Ichimoku extends Indicator {
     return null;
   }
 
-  protected computeVote(index: number): Vote {
+  computeVote(index: number): Vote {
     const close = this.series.closes[index];
     const { spanA, spanB } = this.computeCloud(index);
     const side = compareNumbers(close, spanA);
     if (side === 0 || side !== compareNumbers(close, spanB)) return 0;
-    const conversion = this.conversionLine.getValue(index);
-    const base = this.baseLine.getValue(index);
+    const conversion = this.conversionLine.getMidpoint(index);
+    const base = this.baseLine.getMidpoint(index);
     return compareNumbers(conversion, base) === side ? ((2 * side) as Vote) : side;
   }
 
   private computeCloud(index: number): IchimokuCloud {
     const sourceIndex = index - this.displacement;
     return {
-      spanA: (this.conversionLine.getValue(sourceIndex) + this.baseLine.getValue(sourceIndex)) / 2,
-      spanB: this.spanBLine.getValue(sourceIndex),
+      spanA:
+        (this.conversionLine.getMidpoint(sourceIndex) + this.baseLine.getMidpoint(sourceIndex)) / 2,
+      spanB: this.spanBLine.getMidpoint(sourceIndex),
     };
-  }
-
-  private createMidpointColumn(period: number): LazyColumn<number> {
-    return new LazyColumn((index) => {
-      const { low, high } = this.series.getPriceRange(index - period + 1, index);
-      return (low + high) / 2;
-    });
   }
 }

@@ -1,6 +1,11 @@
 import type { IndicatorId, Vote } from '../analysis/analysis';
 import type { CandleSeries } from './CandleSeries';
 
+export interface Reading {
+  vote: Vote;
+  value: number | null;
+}
+
 /**
  * One indicator on one timeframe. The badge, the charts and Signal History all read it by candle
  * index. A result at `index` depends on no later candle, and is null where it does not exist.
@@ -12,12 +17,12 @@ export abstract class Indicator {
 
   constructor(protected readonly series: CandleSeries) {}
 
-  /** Recomputes this indicator's own columns from `startIndex` on, after those of `series`. */
-  updateColumns(_startIndex: number): void {}
+  /** Recomputes the indicator's own columns, if any, from `startIndex` on. `series` goes first. */
+  updateColumns?(startIndex: number): void;
 
   /** Returns the vote before the low-volatility rule. */
   getVote(index: number): Vote | null {
-    return this.series.hasWindow(index, this.minimumCandleCount) ? this.computeVote(index) : null;
+    return this.hasVote(index) ? this.computeVote(index) : null;
   }
 
   /** Returns the figure behind the vote. Some indicators have none, or none for a vote of 0. */
@@ -30,11 +35,16 @@ export abstract class Indicator {
     return {};
   }
 
-  protected hasVote(index: number): boolean {
+  hasVote(index: number): boolean {
     return this.series.hasWindow(index, this.minimumCandleCount);
   }
 
-  protected abstract computeValue(index: number): number | null;
+  /** Like every `compute` method, it requires `minimumCandleCount` candles up to `index`. */
+  computeReading(index: number): Reading {
+    return { vote: this.computeVote(index), value: this.computeValue(index) };
+  }
 
-  protected abstract computeVote(index: number): Vote;
+  abstract computeVote(index: number): Vote;
+
+  protected abstract computeValue(index: number): number | null;
 }

@@ -5,10 +5,11 @@
 export class LazyColumn<Value> {
   private readonly values: (Value | undefined)[] = [];
 
-  constructor(private readonly computeValue: (index: number) => Value) {}
+  /** `computeValue` receives the element before `index` if that one is already computed. */
+  constructor(private readonly computeValue: (index: number, previousValue?: Value) => Value) {}
 
   getValue(index: number): Value {
-    return (this.values[index] ??= this.computeValue(index));
+    return (this.values[index] ??= this.computeValue(index, this.values[index - 1]));
   }
 
   invalidateValues(startIndex: number): void {

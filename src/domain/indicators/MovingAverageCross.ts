@@ -1,6 +1,7 @@
 import type { Vote } from '../analysis/analysis';
-import type { Sign } from './compareNumbers';
-import { Crossover } from './Crossover';
+import { compareNumbers, type Sign } from './compareNumbers';
+import { detectCross } from './detectCross';
+import { EventAgeColumn } from './EventAgeColumn';
 import { Indicator } from './Indicator';
 
 /** The latest cross of SMA 20 and SMA 60 in the last 10 candles. The value is its age in candles. */
@@ -11,13 +12,13 @@ export class MovingAverageCross extends Indicator {
   readonly lookbackCount = 10;
   readonly minimumCandleCount = this.slowPeriod + 1;
 
-  private readonly crossover = new Crossover(
-    (index) => this.getFastAverage(index),
-    (index) => this.getSlowAverage(index),
+  private readonly crossAges = new EventAgeColumn(
+    this.lookbackCount - 1,
+    (index) => this.getCross(index) !== 0,
   );
 
   updateColumns(startIndex: number): void {
-    this.crossover.invalidateValues(startIndex);
+    this.crossAges.invalidateValues(startIndex);
   }
 
   getFastAverage(index: number): number | null {
@@ -28,19 +29,23 @@ export class MovingAverageCross extends Indicator {
     return this.series.getSma(index, this.slowPeriod);
   }
 
+  /** Returns 1 if the fast average is above the slow one, -1 if below, and otherwise 0. */
+  getSide(index: number): Sign {
+    const fast = this.series.getSma(index, this.fastPeriod);
+    const slow = this.series.getSma(index, this.slowPeriod);
+    return fast === null || slow === null ? 0 : compareNumbers(fast, slow);
+  }
+
   /** Returns 1 for a golden cross at `index`, -1 for a dead cross, and otherwise 0. */
   getCross(index: number): Sign {
-    return this.crossover.getCross(index);
+    return detectCross(this, index);
   }
 
   protected computeValue(index: number): number | null {
-    for (let age = 0; age < this.lookbackCount; age++) {
-      if (this.crossover.getCross(index - age) !== 0) return age;
-    }
-    return null;
+    return this.crossAges.getAge(index);
   }
 
-  protected computeVote(index: number): Vote {
+  computeVote(index: number): Vote {
     const age = this.computeValue(index);
     return age === null ? 0 : this.getCross(index - age);
   }

@@ -1,6 +1,6 @@
 import type { Vote } from '../analysis/analysis';
-import { compareNumbers } from './compareNumbers';
-import { Indicator } from './Indicator';
+import { isAbove } from './compareNumbers';
+import { Indicator, type Reading } from './Indicator';
 
 /** The thresholds are distances from `center`, in either direction. */
 export interface VoteScale {
@@ -11,11 +11,13 @@ export interface VoteScale {
 
 /** Returns ±2 beyond `strongThreshold`, ±1 beyond `weakThreshold`, and otherwise 0. */
 export function computeThresholdVote(value: number, scale: VoteScale): Vote {
-  const isPositive = value > scale.center;
-  const distance = isPositive ? value - scale.center : scale.center - value;
-  if (compareNumbers(distance, scale.weakThreshold) <= 0) return 0;
-  if (compareNumbers(distance, scale.strongThreshold) <= 0) return isPositive ? 1 : -1;
-  return isPositive ? 2 : -2;
+  const { center, weakThreshold, strongThreshold } = scale;
+  const isPositive = value > center;
+  const distance = isPositive ? value - center : center - value;
+  // The plain comparisons avoid most of the calls.
+  if (distance > strongThreshold && isAbove(distance, strongThreshold)) return isPositive ? 2 : -2;
+  if (distance > weakThreshold && isAbove(distance, weakThreshold)) return isPositive ? 1 : -1;
+  return 0;
 }
 
 /** An indicator that votes by the distance of its value from a center. */
@@ -24,7 +26,12 @@ export abstract class Oscillator extends Indicator {
 
   protected abstract computeValue(index: number): number;
 
-  protected computeVote(index: number): Vote {
+  computeReading(index: number): Reading {
+    const value = this.computeValue(index);
+    return { vote: computeThresholdVote(value, this.scale), value };
+  }
+
+  computeVote(index: number): Vote {
     return computeThresholdVote(this.computeValue(index), this.scale);
   }
 }

@@ -1,10 +1,10 @@
-import { RSI_PERIOD } from './CandleSeries';
+import { WILDER_PERIOD } from './CandleSeries';
 import { Oscillator } from './Oscillator';
 
 /** Wilder's relative strength index over 14 candles. */
 export class Rsi extends Oscillator {
   readonly id = 'rsi';
-  readonly period = RSI_PERIOD;
+  readonly period = WILDER_PERIOD;
   readonly minimumCandleCount = this.period + 1;
   readonly scale = { center: 50, weakThreshold: 20, strongThreshold: 30 };
 

@@ -1,6 +1,7 @@
 import type { Vote } from '../analysis/analysis';
-import type { Sign } from './compareNumbers';
-import { Crossover } from './Crossover';
+import { compareNumbers, type Sign } from './compareNumbers';
+import { detectCross } from './detectCross';
+import { EventAgeColumn } from './EventAgeColumn';
 import { Indicator } from './Indicator';
 
 /**
@@ -13,22 +14,27 @@ export class Sma200 extends Indicator {
   readonly lookbackCount = 100;
   readonly minimumCandleCount = this.period;
 
-  private readonly crossover = new Crossover(
-    (index) => this.series.closes[index],
-    (index) => this.getAverage(index),
-  );
+  private readonly aboveAges = this.createSideAgeColumn(1);
+  private readonly belowAges = this.createSideAgeColumn(-1);
 
   updateColumns(startIndex: number): void {
-    this.crossover.invalidateValues(startIndex);
+    this.aboveAges.invalidateValues(startIndex);
+    this.belowAges.invalidateValues(startIndex);
   }
 
   getAverage(index: number): number | null {
     return this.series.getSma(index, this.period);
   }
 
+  /** Returns 1 if the close is above the average, -1 if below, and otherwise 0. */
+  getSide(index: number): Sign {
+    const average = this.series.getSma(index, this.period);
+    return average === null ? 0 : compareNumbers(this.series.closes[index], average);
+  }
+
   /** Returns 1 if the close crosses above the average at `index`, -1 if below, and otherwise 0. */
   getBreakout(index: number): Sign {
-    return this.crossover.getCross(index);
+    return detectCross(this, index);
   }
 
   protected computeValue(index: number): number | null {
@@ -36,12 +42,13 @@ export class Sma200 extends Indicator {
     return average === null ? null : 100 * (this.series.closes[index] / average - 1);
   }
 
-  protected computeVote(index: number): Vote {
-    const side = this.crossover.getValue(index);
-    if (side === 0) return 0;
-    for (let age = 1; age <= this.lookbackCount; age++) {
-      if (this.crossover.getValue(index - age) === -side) return side;
-    }
-    return 0;
+  computeVote(index: number): Vote {
+    const side = this.getSide(index);
+    const oppositeSideAges = side > 0 ? this.belowAges : this.aboveAges;
+    return oppositeSideAges.getAge(index) === null ? 0 : side;
+  }
+
+  private createSideAgeColumn(side: Sign): EventAgeColumn {
+    return new EventAgeColumn(this.lookbackCount, (index) => this.getSide(index) === side);
   }
 }

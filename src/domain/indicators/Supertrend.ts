@@ -1,6 +1,5 @@
 import type { Vote } from '../analysis/analysis';
-import { compareNumbers, type Sign } from './compareNumbers';
-import { ExponentialAverage } from './ExponentialAverage';
+import { isAbove, type Sign } from './compareNumbers';
 import { Indicator } from './Indicator';
 
 /**
@@ -14,37 +13,39 @@ export class Supertrend extends Indicator {
   readonly multiplier = 3;
   readonly minimumCandleCount = this.period + 1;
 
-  private readonly atr = ExponentialAverage.createWilderAverage(
-    this.series.trueRanges,
-    this.period,
-  );
-  private readonly upperBands = new Array<number>(this.period).fill(Infinity);
-  private readonly lowerBands = new Array<number>(this.period).fill(-Infinity);
-  private readonly directions = new Array<Sign>(this.period).fill(0);
+  private readonly atrs = new Array<number>(this.series.candles.length);
+  private readonly upperBands = new Array<number>(this.series.candles.length);
+  private readonly lowerBands = new Array<number>(this.series.candles.length);
+  private readonly directions = new Array<Sign>(this.series.candles.length);
 
   updateColumns(startIndex: number): void {
-    this.atr.updateValues(startIndex);
-    const { upperBands, lowerBands, directions, multiplier } = this;
-    const { candles, closes } = this.series;
-    const atrValues = this.atr.values;
+    const { period, multiplier, atrs, upperBands, lowerBands, directions } = this;
+    const { candles, closes, trueRanges } = this.series;
     const candleCount = candles.length;
-    const firstIndex = Math.max(startIndex, this.period);
+    const previousIndex = startIndex > 0 ? startIndex - 1 : 0;
 
-    let upperBand = upperBands[firstIndex - 1];
-    let lowerBand = lowerBands[firstIndex - 1];
-    let direction = directions[firstIndex - 1];
-    let isUpperBroken = compareNumbers(closes[firstIndex - 1], upperBand) > 0;
-    let isLowerBroken = compareNumbers(closes[firstIndex - 1], lowerBand) < 0;
-    for (let index = firstIndex; index < candleCount; index++) {
+    let atr = atrs[previousIndex] ?? 0;
+    let upperBand = upperBands[previousIndex] ?? Infinity;
+    let lowerBand = lowerBands[previousIndex] ?? -Infinity;
+    let direction = directions[previousIndex] ?? 0;
+    let isUpperBroken = isAbove(closes[previousIndex], upperBand);
+    let isLowerBroken = isAbove(lowerBand, closes[previousIndex]);
+    for (let index = previousIndex + 1; index < candleCount; index++) {
+      atr += (trueRanges[index] - atr) / (index < period ? index : period);
+      atrs[index] = atr;
+      if (index < period) continue;
+
       const { high, low, close } = candles[index];
       const midpoint = (high + low) / 2;
-      const offset = multiplier * atrValues[index];
-      if (isUpperBroken || midpoint + offset < upperBand) upperBand = midpoint + offset;
-      if (isLowerBroken || midpoint - offset > lowerBand) lowerBand = midpoint - offset;
+      const offset = multiplier * atr;
+      const rawUpperBand = midpoint + offset;
+      const rawLowerBand = midpoint - offset;
+      if (isUpperBroken || rawUpperBand < upperBand) upperBand = rawUpperBand;
+      if (isLowerBroken || rawLowerBand > lowerBand) lowerBand = rawLowerBand;
 
       // The plain comparisons avoid two calls for nearly every candle.
-      isUpperBroken = close > upperBand && compareNumbers(close, upperBand) > 0;
-      isLowerBroken = close < lowerBand && compareNumbers(close, lowerBand) < 0;
+      isUpperBroken = close > upperBand && isAbove(close, upperBand);
+      isLowerBroken = close < lowerBand && isAbove(lowerBand, close);
       // After a spike the bands can cross; a close that breaks both reverses the direction.
       if (isUpperBroken && direction !== 1) direction = 1;
       else if (isLowerBroken) direction = -1;
@@ -66,7 +67,7 @@ export class Supertrend extends Indicator {
     return direction > 0 ? this.lowerBands[index] : this.upperBands[index];
   }
 
-  protected computeVote(index: number): Vote {
+  computeVote(index: number): Vote {
     return this.directions[index];
   }
 }

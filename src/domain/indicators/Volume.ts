@@ -23,12 +23,14 @@ export class Volume extends Oscillator {
     const { candles, closes } = this.series;
     let risingVolume = 0;
     let totalVolume = 0;
-    for (let windowIndex = this.getStartIndex(index); windowIndex <= index; windowIndex++) {
+    const startIndex = this.getStartIndex(index);
+    let previousClose = closes[startIndex - 1];
+    for (let windowIndex = startIndex; windowIndex <= index; windowIndex++) {
       const { close, volume } = candles[windowIndex];
-      const previousClose = closes[windowIndex - 1];
       totalVolume += volume;
       if (close > previousClose) risingVolume += volume;
       else if (close === previousClose) risingVolume += volume / 2;
+      previousClose = close;
     }
     return (100 * risingVolume) / totalVolume;
   }

@@ -44,6 +44,6 @@ export function createIndicator<Id extends IndicatorId>(
   const series = new CandleSeries(candles);
   const indicator = new INDICATOR_CLASSES[indicatorId](series);
   series.updateColumns(0);
-  indicator.updateColumns(0);
+  indicator.updateColumns?.(0);
   return indicator as IndicatorOf<Id>;
 }
