@@ -5,6 +5,8 @@ import { parseField, type FieldType } from './fieldTypes';
 
 const DELIMITER_PATTERN = /[,;\t]/;
 const EMPTY_ROW_PATTERN = /^[\s,;]*$/;
+/** Locales that separate fields with semicolons swap the decimal and grouping separators. */
+const AMBIGUOUS_NUMBER_PATTERN = /^\s*[1-9]\d{0,2}[.,]\d{3}\s*$/;
 
 export type FieldReader = <Value>(column: string, type: FieldType<Value>) => Value;
 
@@ -27,6 +29,14 @@ function splitFields(line: string, delimiter: string): string[] {
   return line.includes('"') ? parse(line, { delimiter, trim: true })[0] : line.split(delimiter);
 }
 
+/** Skips title rows. Returns 0 when no line names every column, so that line 1 is reported. */
+function findHeaderIndex(lines: string[], columns: string[]): number {
+  const headerIndex = lines.findIndex((line) =>
+    columns.every((column) => line.toLowerCase().includes(column.toLowerCase())),
+  );
+  return Math.max(0, headerIndex);
+}
+
 /** Returns a function that gives access to the fields of a line by their names in `header`. */
 function createLineParser(header: string, columns: string[]): (line: string) => FieldReader {
   const delimiter = DELIMITER_PATTERN.exec(header)?.[0] ?? ',';
@@ -46,6 +56,13 @@ function createLineParser(header: string, columns: string[]): (line: string) => 
     if (fields.length !== names.length) {
       throw new Error(`the row must have ${names.length} fields, but is ${JSON.stringify(line)}`);
     }
+    const ambiguousNumber =
+      delimiter === ';' && fields.find((text) => AMBIGUOUS_NUMBER_PATTERN.test(text));
+    if (ambiguousNumber) {
+      throw new Error(
+        `${ambiguousNumber} is ambiguous between semicolons; save the file with commas`,
+      );
+    }
     return (column, type) => parseField(column, fields[indexByColumn[column]], type);
   };
 }
@@ -60,10 +77,7 @@ export function* readRowsInReverse<Row>(
   parseRow: (readField: FieldReader) => Row,
 ): Generator<Row> {
   const lines = readLines(filePath);
-  const headerIndex = Math.max(
-    0,
-    lines.findIndex((line) => !EMPTY_ROW_PATTERN.test(line)),
-  );
+  const headerIndex = findHeaderIndex(lines, columns);
   let lineIndex = headerIndex;
   try {
     const parseLine = createLineParser(lines[headerIndex], columns);

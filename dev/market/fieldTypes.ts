@@ -8,14 +8,14 @@ export interface FieldType<Value> {
   parseText(text: string): Value | undefined;
 }
 
-const PLAIN_NUMBER_PATTERN = /^\d+(?:\.\d+)?(?:e[+-]?\d+)?$/i;
+const PLAIN_NUMBER_PATTERN = /^\d+(?:\.\d+)?(?:e[+-]?\d\d?)?$/i;
 const GROUPED_NUMBER_PATTERN = /^[1-9]\d{0,2}(?:,\d{3})+(?:\.\d+)?$/;
 
 export const numberField: FieldType<number> = {
   description: 'a non-negative number such as 71500 or 71500.5',
   parseText(text) {
-    if (PLAIN_NUMBER_PATTERN.test(text)) return Number(text);
-    return GROUPED_NUMBER_PATTERN.test(text) ? Number(text.replaceAll(',', '')) : undefined;
+    if (PLAIN_NUMBER_PATTERN.test(text)) return +text;
+    return GROUPED_NUMBER_PATTERN.test(text) ? +text.replaceAll(',', '') : undefined;
   },
 };
 
