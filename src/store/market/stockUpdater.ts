@@ -1,3 +1,4 @@
+import PQueue from 'p-queue';
 import { mapInSlices } from '@/src/api';
 import type { CandleSet } from '@/src/domain';
 import type { BadgeCache } from './badgeCache';
@@ -34,6 +35,8 @@ export function createStockUpdater(
   const answersByCode = new Map<string, CurrentStage | null>();
   /** The stocks whose candles a screen is waiting for. */
   const awaitedCodes = new Set<string>();
+  /** One response at a time, so that the slices of two do not add up to one long block. */
+  const analysisQueue = new PQueue({ concurrency: 1 });
   const scheduler = createBatchScheduler({
     runBatch: (codes) =>
       runBatch(codes).catch(() => {
@@ -88,8 +91,12 @@ export function createStockUpdater(
     const outcomes = await apiClient.fetchBatch(items, signal);
     setState({ isOffline: false });
 
-    const results = await mapInSlices(outcomes, (outcome) =>
-      outcome.status === 'ready' ? buildStockUpdate(outcome, seriesByCode.get(outcome.code)) : null,
+    const results = await analysisQueue.add(() =>
+      mapInSlices(outcomes, (outcome) =>
+        outcome.status === 'ready'
+          ? buildStockUpdate(outcome, seriesByCode.get(outcome.code))
+          : null,
+      ),
     );
     const updates = results.filter((update) => update !== null);
     const candlesByCode = new Map(updates.map(({ code, candles }) => [code, candles]));
