@@ -37,13 +37,21 @@ const nodeProject = {
   testMatch: ['<rootDir>/{src,server,dev,test}/**/*.test.ts'],
   testPathIgnorePatterns: ['<rootDir>/test/browser/'],
   moduleNameMapper: ROOT_ALIAS,
-  transform: { '\\.[jt]sx?$': '@swc/jest' },
+  transform: { '\\.m?[jt]sx?$': '@swc/jest' },
   transformIgnorePatterns: [`/node_modules/(?!(${ES_MODULE_PACKAGES})/)`],
   // A global lookup in Jest's sandbox is slow, and the indicators call Math in every loop.
   sandboxInjectedGlobals: ['Math'],
 };
 
+/** Chromium against the preview that `npm run test:browser` starts. */
+const browserProject = {
+  ...nodeProject,
+  displayName: 'browser',
+  testMatch: ['<rootDir>/test/browser/*.test.ts'],
+  testPathIgnorePatterns: [],
+};
+
 module.exports = {
   testTimeout: 60_000,
-  projects: [nodeProject, createPhoneProject('ios'), createPhoneProject('android')],
+  projects: [nodeProject, createPhoneProject('ios'), createPhoneProject('android'), browserProject],
 };
