@@ -9,16 +9,25 @@ import {
   type TextVariant,
 } from '@/src/theme';
 
+/** Tamagui maps these to `numberOfLines={1}`. */
+const SINGLE_LINE_STYLE = {
+  textOverflow: 'ellipsis',
+  whiteSpace: 'nowrap',
+  overflow: 'hidden',
+} as const;
+
 export interface AppTextProps extends Omit<GetProps<typeof Text>, 'color'> {
   variant?: TextVariant;
   weight?: FontWeight;
   color?: ColorName;
+  isSingleLine?: boolean;
 }
 
 export function AppText({
   variant = 'body',
   weight = 'regular',
   color = 'text',
+  isSingleLine,
   ...textProps
 }: AppTextProps): ReactNode {
   const { language } = useTranslator();
@@ -31,6 +40,7 @@ export function AppText({
     <Text
       {...font}
       {...TEXT_STYLES[variant]}
+      {...(isSingleLine && SINGLE_LINE_STYLE)}
       color={color}
       lineBreakStrategyIOS="hangul-word"
       {...textProps}

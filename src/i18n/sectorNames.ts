@@ -157,7 +157,7 @@ const SECTOR_NAMES: Record<string, Record<Language, string> | undefined> = {
   전자장비와기기: { ko: '전자장비', en: 'Electronic Equipment', ja: '電子機器', zh: '电子设备' },
   전자제품: { ko: '전자제품', en: 'Consumer Electronics', ja: '家電', zh: '消费电子' },
   제약: { ko: '제약', en: 'Pharma', ja: '医薬品', zh: '制药' },
-  조선: { ko: '조선', en: 'Ship Building', ja: '造船', zh: '造船' },
+  조선: { ko: '조선', en: 'Shipyards', ja: '造船', zh: '造船' },
   종이와목재: { ko: '종이·목재', en: 'Paper & Wood', ja: '紙・木材', zh: '造纸与木材' },
   증권: { ko: '증권', en: 'Securities', ja: '証券', zh: '证券' },
   창업투자: { ko: '창업투자', en: 'Venture Capital', ja: 'ベンチャー投資', zh: '创业投资' },

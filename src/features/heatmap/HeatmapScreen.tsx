@@ -23,7 +23,7 @@ import { HEATMAP_METRICS, type HeatmapMetric } from './heatmapViewModel';
 import { SectorListSheet } from './SectorListSheet';
 import { Treemap } from './Treemap';
 
-const TREEMAP_HEIGHT_RATIO = 0.66;
+const TREEMAP_HEIGHT_RATIO = 0.9;
 
 function Heatmap({ asOf, sectors }: SectorsResponse): ReactNode {
   const { translate } = useTranslator();
@@ -47,6 +47,7 @@ function Heatmap({ asOf, sectors }: SectorsResponse): ReactNode {
           onChange={setMetric}
         />
         {asOf && <QuoteTime quote={asOf} />}
+        <HeatmapLegend metric={metric} />
         <Treemap
           sectors={sectors}
           metric={metric}
@@ -55,7 +56,6 @@ function Heatmap({ asOf, sectors }: SectorsResponse): ReactNode {
             group.length === 1 ? openSector(group[0]) : setListedSectors(group)
           }
         />
-        <HeatmapLegend metric={metric} />
         <AppText variant="caption" color="secondaryText">
           {translate('heatmap.sizeLegend')}
         </AppText>

@@ -10,6 +10,12 @@ import { getMetricValue, type HeatmapMetric, type MetricValue } from './heatmapV
 
 const LARGE_TILE_SIZE = 140;
 
+/** Each line is truncated on its own, because wrapping in a narrow tile breaks inside words. */
+function splitAtFirstSpace(name: string): string[] {
+  const [firstWord, ...otherWords] = name.split(' ');
+  return otherWords.length > 0 ? [firstWord, otherWords.join(' ')] : [firstWord];
+}
+
 function describeTile(
   sectors: SectorSummary[],
   metric: HeatmapMetric,
@@ -56,6 +62,8 @@ export function Treemap({ sectors, metric, size, onPressTile }: TreemapProps): R
         ))}
       </Svg>
       {tiles.map((tile) => {
+        const nameLines =
+          tile.width >= LARGE_TILE_SIZE ? [tile.name] : splitAtFirstSpace(tile.name);
         const textProps = {
           variant: Math.min(tile.width, tile.height) >= LARGE_TILE_SIZE ? 'title' : 'micro',
           color: tile.colors.text,
@@ -76,11 +84,14 @@ export function Treemap({ sectors, metric, size, onPressTile }: TreemapProps): R
               onPress={() => onPressTile(tile.sectors)}
               flex={1}
               borderRadius="chip"
+              paddingHorizontal={2}
               pressedColor="scrim"
             >
-              <AppText {...textProps} weight="bold" numberOfLines={2}>
-                {tile.name}
-              </AppText>
+              {nameLines.map((line) => (
+                <AppText key={line} {...textProps} weight="bold" isSingleLine>
+                  {line}
+                </AppText>
+              ))}
               <AppText {...textProps}>{tile.text}</AppText>
             </Touchable>
           </View>
