@@ -19,6 +19,10 @@
       html:lang(ko) {
         word-break: keep-all;
       }
+      /* An inactive tab stays mounted behind the active one. */
+      [inert] {
+        visibility: hidden;
+      }
       button {
         text-align: left;
       }

@@ -14,7 +14,13 @@ const STAGE_FACES: Record<Stage, string> = {
 /** Decorative: the stage's word always stands beside it. */
 export function StageFace({ stage, size }: { stage: Stage; size: number }): ReactNode {
   return (
-    <AppText aria-hidden allowFontScaling={false} fontSize={size} lineHeight={1.25}>
+    <AppText
+      aria-hidden
+      allowFontScaling={false}
+      fontFamily="regular"
+      fontSize={size}
+      lineHeight={1.25}
+    >
       {STAGE_FACES[stage]}
     </AppText>
   );

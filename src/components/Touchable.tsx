@@ -37,7 +37,7 @@ export function Touchable({
       aria-expanded={isExpanded}
       aria-selected={isSelected}
       disabled={disabled}
-      onPress={() => onPress()}
+      onPress={() => void onPress()}
       style={{ flex }}
     >
       {({ pressed }) => (

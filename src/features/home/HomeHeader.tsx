@@ -35,7 +35,7 @@ export function HomeHeader({ title, codes }: { title: string; codes: string[] })
           variant="heading"
           weight="bold"
           flex={1}
-          numberOfLines={1}
+          isSingleLine
           allowFontScaling={false}
         >
           {title}

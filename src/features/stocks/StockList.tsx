@@ -14,8 +14,6 @@ import { StockRow } from './StockRow';
 
 /** From the first visible row: a screenful, and the rows that scrolling reveals next. */
 const FETCHED_ROW_COUNT = 20;
-/** Rows that scroll past within this time are not fetched. */
-const FETCH_DEBOUNCE_MS = 120;
 const VIEWABILITY_CONFIG = { minimumViewTime: 0 };
 const SCROLL_ANCHORING = { disabled: true };
 
@@ -47,9 +45,7 @@ export function StockList({
 
   useFocusEffect(
     useCallback(() => {
-      const visibleCodes = codes.slice(firstVisibleIndex, firstVisibleIndex + FETCHED_ROW_COUNT);
-      const timer = setTimeout(() => setVisibleCodes(visibleCodes), FETCH_DEBOUNCE_MS);
-      return () => clearTimeout(timer);
+      setVisibleCodes(codes.slice(firstVisibleIndex, firstVisibleIndex + FETCHED_ROW_COUNT));
     }, [codes, firstVisibleIndex, setVisibleCodes]),
   );
 

@@ -47,17 +47,24 @@ export const StockRow = memo(function StockRow({ code, onOpen }: StockRowProps):
         borderRadius="card"
       >
         <StageBadge state={badgeState} />
-        <View flex={1} flexDirection={isLargeText ? 'column' : 'row'} columnGap="sm">
-          <View flexGrow={1} flexShrink={1} justifyContent="center">
-            <AppText weight="semibold">{name}</AppText>
-            <AppText variant="caption" color="secondaryText">
-              {caption}
+        <View flex={1}>
+          <View flexDirection={isLargeText ? 'column' : 'row'} columnGap="sm">
+            <View flexGrow={1} flexShrink={1}>
+              <AppText weight="semibold">{name}</AppText>
+              <AppText variant="caption" color="secondaryText">
+                {caption}
+              </AppText>
+            </View>
+            <View alignItems={isLargeText ? 'flex-start' : 'flex-end'}>
+              <AppText weight="bold">{price ?? UNKNOWN_VALUE}</AppText>
+              {changePct !== null && <ChangeText variant="caption" percent={changePct} />}
+            </View>
+          </View>
+          {translator.language !== 'ko' && Boolean(stock?.nameEn) && (
+            <AppText variant="caption" color="secondaryText" isSingleLine>
+              {stock?.nameEn}
             </AppText>
-          </View>
-          <View justifyContent="center" alignItems={isLargeText ? 'flex-start' : 'flex-end'}>
-            <AppText weight="bold">{price ?? UNKNOWN_VALUE}</AppText>
-            {changePct !== null && <ChangeText variant="caption" percent={changePct} />}
-          </View>
+          )}
         </View>
       </Touchable>
       <FavoriteButton code={code} name={name} />
