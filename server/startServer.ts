@@ -27,6 +27,7 @@ export async function startServer(
   return {
     port: (server.address() as AddressInfo).port,
     async stop() {
+      context.logger.info('Server stopping');
       stopController.abort();
       await Promise.all([once(server.close(), 'close'), ingestion]);
       await context.pool.end();

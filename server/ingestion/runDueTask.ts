@@ -27,15 +27,15 @@ export async function runDueTask(context: ServerContext): Promise<boolean> {
   const task = await findDueTask(context);
   if (!task) return false;
 
-  const attemptedAt = clock.getTime();
-  let error: string | null = null;
+  const { name } = task;
+  const startTime = clock.getTime();
   try {
     await task.run(context);
-    logger.info({ task: task.name }, 'Task finished');
+    await saveTaskRun(pool, { name, attemptedAt: startTime, error: null });
+    logger.info({ task: name }, 'Task finished');
   } catch (cause) {
-    logger.warn({ task: task.name, reason: String(cause) }, 'Task failed');
-    error = getPublicMessage(cause);
+    logger.warn({ task: name, reason: String(cause) }, 'Task failed');
+    await saveTaskRun(pool, { name, attemptedAt: clock.getTime(), error: getPublicMessage(cause) });
   }
-  await saveTaskRun(pool, { name: task.name, attemptedAt, error });
   return true;
 }

@@ -9,10 +9,10 @@ import {
 } from '../marketHours';
 import { listStocks, updateStockColumn } from '../repositories/stocks';
 import type { TaskName } from '../repositories/taskRuns';
-import { insertTradingDays } from '../repositories/tradingDays';
 import type { ServerContext } from '../ServerContext';
 import { saveSnapshots } from './saveSnapshots';
 import { updateDirectory } from './updateDirectory';
+import { updateTradingDays } from './updateTradingDays';
 
 const POLL_INTERVAL_MS = 3 * MINUTE_MS;
 
@@ -53,8 +53,7 @@ export const TASKS: Task[] = [
     name: 'tradingDays',
     retryDelayMs: POLL_INTERVAL_MS,
     isDue: (state) => hasDayOpenedOrFinished(state) || (!state.isTradingDay && isPollDue(state)),
-    run: async ({ pool, quoteSource }) =>
-      insertTradingDays(pool, await quoteSource.fetchTradingDays()),
+    run: updateTradingDays,
   },
   {
     name: 'directory',

@@ -3,13 +3,13 @@ import type { Pool } from 'pg';
 const INGESTION_LOCK_ID = 7_301_001;
 
 /**
- * Runs `task` unless another session holds the ingestion lock, and returns whether it ran.
+ * Runs `task` unless another session holds the ingestion lock.
  * PostgreSQL releases the lock when its connection ends, which aborts the signal given to `task`.
  */
 export async function runWithIngestionLock(
   pool: Pool,
   task: (lockSignal: AbortSignal) => Promise<void>,
-): Promise<boolean> {
+): Promise<void> {
   const client = await pool.connect();
   const lockController = new AbortController();
   client.on('error', () => lockController.abort());
@@ -18,10 +18,9 @@ export async function runWithIngestionLock(
       'SELECT pg_try_advisory_lock($1) AS "isLocked"',
       [INGESTION_LOCK_ID],
     );
-    if (!rows[0].isLocked) return false;
+    if (!rows[0].isLocked) return;
     await task(lockController.signal);
     await client.query('SELECT pg_advisory_unlock($1)', [INGESTION_LOCK_ID]);
-    return true;
   } finally {
     // The connection is closed, so that it never returns to the pool holding the lock.
     client.release(true);

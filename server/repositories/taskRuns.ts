@@ -4,7 +4,7 @@ export type TaskName = 'tradingDays' | 'directory' | 'quotes' | 'sectors' | 'eng
 
 export interface TaskRun {
   name: TaskName;
-  /** The start of the last attempt, and of the last successful one. */
+  /** The start of the last attempt if it succeeded; the time of its failure otherwise. */
   attemptedAt: Date;
   succeededAt: Date | null;
   /** Null when the last attempt succeeded. */
