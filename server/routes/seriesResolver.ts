@@ -1,9 +1,9 @@
 import { createSeriesLoader } from '../ingestion/seriesLoader';
-import { getLastFinishedDate } from '../marketHours';
-import { findStockRecords, type StockRecord } from '../repositories/stockRecords';
+import type { StockRecord } from '../repositories/stockRecords';
 import type { ServerContext } from '../ServerContext';
 import { waitWithTimeout } from '../waitWithTimeout';
 import { assertDirectoryLoaded } from './assertDirectoryLoaded';
+import { createRecordReader } from './recordReader';
 
 export type SeriesResolution =
   | { status: 'ready'; record: StockRecord }
@@ -15,13 +15,12 @@ export type SeriesResolver = (codes: string[], timeoutMs: number) => Promise<Ser
 
 /** A stored series is ready even if its update fails or is late; its candles show their own date. */
 export function createSeriesResolver(context: ServerContext): SeriesResolver {
-  const { pool, clock } = context;
+  const readRecords = createRecordReader(context);
   const loadSeries = createSeriesLoader(context, 'client');
 
   return async (codes, timeoutMs) => {
-    const lastFinishedDate = getLastFinishedDate(clock.getTime());
-    let records = await findStockRecords(pool, codes, lastFinishedDate);
-    if (codes.some((code) => !records.has(code))) await assertDirectoryLoaded(pool);
+    let records = await readRecords(codes);
+    if (codes.some((code) => !records.has(code))) await assertDirectoryLoaded(context.pool);
 
     const errorsByCode = new Map<string, string | null>();
     const loads = codes
@@ -29,7 +28,7 @@ export function createSeriesResolver(context: ServerContext): SeriesResolver {
       .map(async (code) => errorsByCode.set(code, (await loadSeries(code)).error));
     if (loads.length > 0) {
       await waitWithTimeout(Promise.all(loads), timeoutMs);
-      records = await findStockRecords(pool, codes, lastFinishedDate);
+      records = await readRecords(codes);
     }
 
     return codes.map((code): SeriesResolution => {
