@@ -41,8 +41,8 @@ async function createStandInBackend(databaseUrl: string): Promise<DevBackend> {
   const { quoteSource, datasetId, isSample } = createDevQuoteSource(process.env);
   const endDate = (await quoteSource.fetchTradingDays()).at(-1);
   if (!endDate) throw new Error('The market data has no candle; check MARKET_DATA_END_DATE');
+  await prepareDataset(databaseUrl, { datasetId, endDate });
   const pool = createPool(databaseUrl, logger);
-  await prepareDataset(pool, { datasetId, endDate });
   const context = { pool, quoteSource, clock: createClockAfter(endDate), logger };
   // A stand-in answers at once, so the first response can already have sectors and English names.
   while (await runDueTask(context)) continue;
@@ -54,7 +54,7 @@ async function createLiveBackend(standInUrl: string): Promise<DevBackend> {
   await setUpDatabase(databaseUrl);
   const sourceOptions = { endpoints: LIVE_ENDPOINTS, clock: systemClock };
   const context = createLiveContext(databaseUrl, sourceOptions, logger);
-  await prepareDataset(context.pool, { datasetId: 'live', endDate: null });
+  await prepareDataset(databaseUrl, { datasetId: 'live', endDate: null });
   return { context, isSample: false };
 }
 
