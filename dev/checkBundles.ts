@@ -6,6 +6,10 @@ import path from 'node:path';
 const FORBIDDEN_SOURCE_PATTERN = /^\/(dev|test|server|benchmarks)\/|^\/src\/.*__tests__/;
 const ENTRY_SOURCE = '/src/registerApp.tsx';
 
+interface IndexedSourceMap {
+  sections: { map: { sources: string[] } }[];
+}
+
 function listBundleSources(platform: string): string[] {
   const outputDirectory = path.join('dist', platform);
   // A native build compiles the bytecode itself, and hermesc has no Linux binary for Arm.
@@ -24,9 +28,10 @@ function listBundleSources(platform: string): string[] {
   const bundleDirectory = path.join(outputDirectory, '_expo/static/js', platform);
   return readdirSync(bundleDirectory)
     .filter((fileName) => fileName.endsWith('.map'))
-    .flatMap(
-      (fileName) => JSON.parse(readFileSync(path.join(bundleDirectory, fileName), 'utf8')).sources,
-    );
+    .map((fileName): IndexedSourceMap =>
+      JSON.parse(readFileSync(path.join(bundleDirectory, fileName), 'utf8')),
+    )
+    .flatMap(({ sections }) => sections.flatMap((section) => section.map.sources));
 }
 
 for (const platform of ['android', 'ios']) {
