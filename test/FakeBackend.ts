@@ -1,5 +1,5 @@
 import { AxiosError, type AxiosAdapter, type InternalAxiosRequestConfig } from 'axios';
-import type { BatchOutcome, SectorsResponse } from '@/src/api/wire';
+import { encodeCandleSet, type BatchOutcome, type SectorsResponse } from '@/src/api/wire';
 import {
   buildCandleSet,
   selectIncrement,
@@ -9,7 +9,6 @@ import {
   type Stock,
   type Timeframe,
 } from '@/src/domain';
-import { encodeCandleSet } from '@/src/store/market/stockUpdate';
 
 export interface FakeRequest {
   path: string;

@@ -1,6 +1,6 @@
 import type { RequestHandler } from 'express';
 import {
-  encodeCandles,
+  encodeCandleSet,
   type BatchItem,
   type BatchOutcome,
   type SeriesCursor,
@@ -41,7 +41,7 @@ export function createBatchHandler(
     if (resolution.status === 'failed') return { status: 'failed', code, error: resolution.error };
     const series = await readTrimmedSeries(resolution.record);
     const incrementFrom = findIncrementStart(item.cursor, series);
-    const { D, W, M } = incrementFrom
+    const candleSet = incrementFrom
       ? selectIncrement(series.candleSet, incrementFrom)
       : series.candleSet;
     return {
@@ -50,7 +50,7 @@ export function createBatchHandler(
       stock: resolution.record.stock,
       cursor: series.cursor,
       incrementFrom,
-      candles: { D: encodeCandles(D), W: encodeCandles(W), M: encodeCandles(M) },
+      candles: encodeCandleSet(candleSet),
     };
   }
 

@@ -1,16 +1,12 @@
 import * as fc from 'fast-check';
 import { listWeekdays } from '@/dev/market/generateCandles';
-import { decodeCandles } from '@/src/api/wire';
+import { decodeCandleSet } from '@/src/api/wire';
 import { addDays, applyIncrement } from '@/src/domain';
 import { setUpTestServer } from '@/test/server/setUpTestServer';
 import { createCandle, createHistory, FRIDAY, MONDAY } from '@/test/server/testMarket';
 import { FAULTS } from '@/test/upstream';
 
 const server = setUpTestServer();
-
-function decodeCandleSet({ candles: { D, W, M } }) {
-  return { D: decodeCandles(D), W: decodeCandles(W), M: decodeCandles(M) };
-}
 
 test('sends 330 daily, 310 weekly and all monthly candles', async () => {
   server.addStock('000660', { candles: createHistory(10_000, 2610) });
@@ -98,7 +94,7 @@ test('any sequence of increments leaves the candles of a fresh download', async 
   const stock = server.addStock('000660', { candles: createHistory(10_000, 340) });
   await server.runIngestion();
   let outcome = await server.client.getSeries('000660');
-  let deviceSet = decodeCandleSet(outcome);
+  let deviceSet = decodeCandleSet(outcome.candles);
   const moments = listWeekdays(20, addDays(FRIDAY, 28)).flatMap((date) =>
     ['10:00', '15:00', '21:00'].map((time) => ({ date, time })),
   );
@@ -115,8 +111,8 @@ test('any sequence of increments leaves the candles of a fresh download', async 
 
     outcome = await server.client.getSeries('000660', outcome.cursor);
     expect(outcome.incrementFrom).not.toBeNull();
-    deviceSet = applyIncrement(deviceSet, decodeCandleSet(outcome), outcome.incrementFrom);
-    expect(deviceSet).toEqual(decodeCandleSet(await server.client.getSeries('000660')));
+    deviceSet = applyIncrement(deviceSet, decodeCandleSet(outcome.candles), outcome.incrementFrom);
+    expect(deviceSet).toEqual(decodeCandleSet((await server.client.getSeries('000660')).candles));
     expect(deviceSet.D).toEqual(stock.candles.slice(-330));
   }
 });

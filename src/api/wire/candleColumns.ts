@@ -1,5 +1,5 @@
 import { z } from 'zod';
-import type { Candle } from '@/src/domain';
+import type { Candle, CandleSet, Timeframe } from '@/src/domain';
 
 // A response holds about 6,000 values for each stock. One predicate for a whole column costs a
 // fraction of `z.array(z.number())`, which allocates a result for every value.
@@ -49,4 +49,12 @@ export function decodeCandles(columns: CandleColumns): Candle[] {
     close: close[index],
     volume: volume[index],
   }));
+}
+
+export function encodeCandleSet({ D, W, M }: CandleSet): Record<Timeframe, CandleColumns> {
+  return { D: encodeCandles(D), W: encodeCandles(W), M: encodeCandles(M) };
+}
+
+export function decodeCandleSet({ D, W, M }: Record<Timeframe, CandleColumns>): CandleSet {
+  return { D: decodeCandles(D), W: decodeCandles(W), M: decodeCandles(M) };
 }

@@ -1,4 +1,4 @@
-import { decodeCandles, encodeCandles, type ReadyOutcome } from '@/src/api/wire';
+import { decodeCandleSet, encodeCandleSet, type ReadyOutcome } from '@/src/api/wire';
 import {
   analyzeStock,
   applyIncrement,
@@ -19,14 +19,6 @@ export interface StockUpdate {
   badge: Badge;
   /** Null with too little history. */
   currentStage: CurrentStage | null;
-}
-
-export function decodeCandleSet({ D, W, M }: StoredSeries['candles']): CandleSet {
-  return { D: decodeCandles(D), W: decodeCandles(W), M: decodeCandles(M) };
-}
-
-export function encodeCandleSet({ D, W, M }: CandleSet): StoredSeries['candles'] {
-  return { D: encodeCandles(D), W: encodeCandles(W), M: encodeCandles(M) };
 }
 
 function computeBadge(code: string, candles: CandleSet): Badge {

@@ -1,12 +1,13 @@
 import PQueue from 'p-queue';
 import { mapInSlices } from '@/src/api';
+import { decodeCandleSet } from '@/src/api/wire';
 import type { CandleSet } from '@/src/domain';
 import type { BadgeCache } from './badgeCache';
 import { createBatchScheduler, type BatchResult } from './batchScheduler';
 import type { CandleCache, StoredSeries } from './candleCache';
 import type { CurrentStage, MarketContext, StageListener } from './MarketContext';
 import type { StockDirectory } from './stockDirectory';
-import { buildStockUpdate, decodeCandleSet, type StockUpdate } from './stockUpdate';
+import { buildStockUpdate, type StockUpdate } from './stockUpdate';
 
 interface Dependencies {
   directory: StockDirectory;
