@@ -1,0 +1,24 @@
+import { analyzeStock, getFirstBadgeMonth } from '..';
+import { buildCandleSet } from '../../candles';
+import { CODE, createCandle, generateHistory } from '../../candles/__tests__/candleFixtures';
+
+test('on every day without a stage, gives the month of the first stage', () => {
+  const history = generateHistory(120, 1, '2027-03-31');
+  const candleSets = history.map((_, index) => buildCandleSet(history.slice(0, index + 1)));
+  const firstStageIndex = candleSets.findIndex((candleSet) => analyzeStock(CODE, candleSet).stage);
+
+  const months = candleSets.slice(0, firstStageIndex).map(getFirstBadgeMonth);
+
+  expect(history[firstStageIndex].date).toBe('2027-02-01');
+  expect([...new Set(months)]).toEqual(['2027-02']);
+});
+
+test('waits for the fifth week when five months have fewer traded weeks', () => {
+  const dates = ['2026-03-31', '2026-04-01', '2026-06-30', '2026-07-01', '2026-08-31'];
+  const candleSet = buildCandleSet(dates.map((date) => createCandle({ date })));
+  expect(getFirstBadgeMonth(candleSet)).toBe('2026-09');
+});
+
+test('rejects a set without daily candles', () => {
+  expect(() => getFirstBadgeMonth(buildCandleSet([]))).toThrow('at least 1 candle');
+});
