@@ -2,28 +2,32 @@ import type { Logger } from 'pino';
 import { createApp } from './createApp';
 import { createPool } from './database/pool';
 import { createCooldownStore } from './repositories/cooldowns';
+import { acquireSourcePermit } from './repositories/sourcePermits';
 import type { ServerContext } from './ServerContext';
 import type { ServerSettings } from './settings';
-import { createLiveQuoteSource } from './sources';
+import { createLiveQuoteSource, type LiveSourceOptions } from './sources';
 import { startServer, type RunningServer } from './startServer';
 
-type LiveSourceOptions = Omit<Parameters<typeof createLiveQuoteSource>[0], 'cooldownStore'>;
+type SourceOptions = Pick<LiveSourceOptions, 'endpoints' | 'clock' | 'policies'>;
 
 export function createLiveContext(
   databaseUrl: string,
-  sourceOptions: LiveSourceOptions,
+  sourceOptions: SourceOptions,
   logger: Logger,
 ): ServerContext {
   const pool = createPool(databaseUrl, logger);
-  const cooldownStore = createCooldownStore(pool);
-  const quoteSource = createLiveQuoteSource({ ...sourceOptions, cooldownStore });
+  const quoteSource = createLiveQuoteSource({
+    ...sourceOptions,
+    cooldownStore: createCooldownStore(pool),
+    acquireSharedPermit: (provider, intervalMs) => acquireSourcePermit(pool, provider, intervalMs),
+  });
   return { pool, quoteSource, clock: sourceOptions.clock, logger };
 }
 
 /** Starts the production server on a migrated database. */
 export function startLiveServer(
   settings: ServerSettings,
-  sourceOptions: LiveSourceOptions,
+  sourceOptions: SourceOptions,
   logger: Logger,
 ): Promise<RunningServer> {
   const context = createLiveContext(settings.databaseUrl, sourceOptions, logger);

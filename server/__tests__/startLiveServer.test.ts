@@ -86,3 +86,16 @@ describe('the production server', () => {
     expect(server.upstream.getRequests('dayChart', '247540')).toHaveLength(1);
   });
 });
+
+test("servers on one database together stay within a provider's rate", async () => {
+  const requestIntervalMs = 100;
+  server.upstream.policies = { naver: { requestIntervalMs } };
+  const sources = Array.from({ length: 3 }, () => server.createContext().quoteSource);
+  const startTime = performance.now();
+
+  await Promise.all(
+    Array.from({ length: 12 }, (_, index) => sources[index % 3].fetchTradingDays()),
+  );
+
+  expect(performance.now() - startTime).toBeGreaterThanOrEqual(11 * requestIntervalMs);
+});

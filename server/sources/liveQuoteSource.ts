@@ -35,7 +35,7 @@ async function searchStocks(clients: SourceClients, query: string): Promise<Stoc
   return stocks;
 }
 
-/** Rate limits apply to the returned object, so a process must create only one. */
+/** The request queues belong to the returned object, so a process must create only one. */
 export function createLiveQuoteSource(options: LiveSourceOptions): QuoteSource {
   const { clock } = options;
   const clients = createSourceClients(options);

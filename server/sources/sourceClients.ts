@@ -9,6 +9,8 @@ import { DEFAULT_POLICIES, type PolicyOverrides, type Provider } from './policie
 export interface LiveSourceOptions {
   endpoints: SourceEndpoints;
   cooldownStore: CooldownStore;
+  /** Keeps the processes that share it within one rate. Without it, the rate is per process. */
+  acquireSharedPermit?(provider: Provider, intervalMs: number): Promise<void>;
   clock: Clock;
   policies?: PolicyOverrides;
 }
@@ -21,10 +23,12 @@ export type SourceClients = Record<keyof SourceEndpoints, SourceClient>;
  */
 function createClientFactory(
   provider: Provider,
-  { cooldownStore, clock, policies }: LiveSourceOptions,
+  { cooldownStore, acquireSharedPermit, clock, policies }: LiveSourceOptions,
 ): (name: string, baseUrl: string) => SourceClient {
   const policy = { ...DEFAULT_POLICIES[provider], ...policies?.[provider] };
-  const rateLimiter = createRateLimiter(policy.requestIntervalMs);
+  const rateLimiter = createRateLimiter(policy.requestIntervalMs, async () =>
+    acquireSharedPermit?.(provider, policy.requestIntervalMs),
+  );
   return (name, baseUrl) =>
     createSourceClient({
       host: { name, baseUrl },

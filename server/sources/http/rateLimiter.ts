@@ -21,9 +21,18 @@ export interface RateLimiter {
 /**
  * Grants one permit every `intervalMs`, in arrival order. Each priority has at most `weight`
  * requests in that order and holds the rest back, so no backlog can starve another priority.
+ * A permit also waits for `acquireSharedPermit`, which counts the requests of other processes.
  */
-export function createRateLimiter(intervalMs: number): RateLimiter {
-  const permitQueue = new PQueue({ interval: intervalMs, intervalCap: 1, strict: true });
+export function createRateLimiter(
+  intervalMs: number,
+  acquireSharedPermit: () => Promise<void>,
+): RateLimiter {
+  const permitQueue = new PQueue({
+    concurrency: 1,
+    interval: intervalMs,
+    intervalCap: 1,
+    strict: true,
+  });
   const queues = {
     client: new PQueue({ concurrency: PRIORITY_LIMITS.client.weight }),
     search: new PQueue({ concurrency: PRIORITY_LIMITS.search.weight }),
@@ -34,7 +43,7 @@ export function createRateLimiter(intervalMs: number): RateLimiter {
     acquirePermit: (priority, checkPrecondition) =>
       queues[priority].add(async () => {
         await checkPrecondition();
-        await permitQueue.add(() => undefined);
+        await permitQueue.add(acquireSharedPermit);
       }),
   };
 }
