@@ -4,10 +4,10 @@ import {
   applyIncrement,
   rankRationale,
   type CandleSet,
+  type CurrentStage,
   type Stock,
 } from '@/src/domain';
 import type { StoredSeries } from './candleCache';
-import type { CurrentStage } from './MarketContext';
 import type { Badge } from './MarketSlice';
 
 /** Everything that the device derives from one stock of a batch response. */
@@ -45,6 +45,7 @@ export function buildStockUpdate(
   const badge = computeBadge(code, candles);
   const { stage, asOf } = badge;
   const isIntraday = asOf !== null && (cursor === null || asOf > cursor.lastFinishedDate);
-  const currentStage = stage && { code, stockName: stock.nameKo, stage, isIntraday };
+  const currentStage =
+    stage && asOf ? { code, stockName: stock.nameKo, stage, asOf, isIntraday } : null;
   return { code, stock, candles, series: { cursor, candles: columns }, badge, currentStage };
 }

@@ -1,11 +1,11 @@
 import PQueue from 'p-queue';
 import { mapInSlices } from '@/src/api';
 import { decodeCandleSet } from '@/src/api/wire';
-import type { CandleSet } from '@/src/domain';
+import type { CandleSet, CurrentStage } from '@/src/domain';
 import type { BadgeCache } from './badgeCache';
 import { createBatchScheduler, type BatchResult } from './batchScheduler';
 import type { CandleCache, StoredSeries } from './candleCache';
-import type { CurrentStage, MarketContext, StageListener } from './MarketContext';
+import type { MarketContext, StageListener } from './MarketContext';
 import type { StockDirectory } from './stockDirectory';
 import { buildStockUpdate, type StockUpdate } from './stockUpdate';
 
@@ -26,6 +26,10 @@ export interface StockUpdater {
   getCurrentStage(code: string): CurrentStage | null;
   readCachedCandles(code: string): Promise<CandleSet | null>;
   fetchCurrentCandles(code: string): Promise<CandleSet>;
+}
+
+function indexCandles(updates: StockUpdate[]): Map<string, CandleSet> {
+  return new Map(updates.map(({ code, candles }) => [code, candles]));
 }
 
 export function createStockUpdater(
@@ -75,7 +79,8 @@ export function createStockUpdater(
     await badgeCache.saveBadges(
       Object.fromEntries(updates.map(({ code, badge }) => [code, badge])),
     );
-    await onStages(updates.flatMap((update) => update.currentStage ?? []));
+    const stages = updates.flatMap((update) => update.currentStage ?? []);
+    await onStages(stages, indexCandles(updates));
     await directory.saveUserStocks();
     await candleCache.saveSeries(updates);
   }
@@ -100,7 +105,7 @@ export function createStockUpdater(
       ),
     );
     const updates = results.filter((update) => update !== null);
-    const candlesByCode = new Map(updates.map(({ code, candles }) => [code, candles]));
+    const candlesByCode = indexCandles(updates);
     const pendingCodes = outcomes.flatMap(({ status, code }) => (status === 'pending' ? code : []));
     for (const code of codes) {
       if (!candlesByCode.has(code) && !pendingCodes.includes(code)) markFailed(code);

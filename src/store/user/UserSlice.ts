@@ -1,13 +1,12 @@
-import type { Language, Stage, Stock } from '@/src/domain';
+import type { Language, LastStage, Stage, Stock } from '@/src/domain';
 import type { PermissionState } from '@/src/services/Services';
 
-export interface WatchItem {
+export interface WatchItem extends LastStage {
   code: string;
   /** Kept with the item, so that a delisted favourite has a name without any cache. */
   nameKo: string;
   addedAt: string;
   sortIndex: number;
-  lastStage: Stage | null;
 }
 
 export interface Settings {
@@ -21,8 +20,7 @@ export interface Settings {
   disclaimerAck: boolean;
 }
 
-/** A Fear alert that is shown in the app because notifications are not permitted. */
-export interface InAppAlert {
+export interface FearAlert {
   code: string;
   stockName: string;
   stage: Stage;
@@ -38,7 +36,8 @@ export interface UserSlice {
   /** The codes of the stocks last opened from Search, newest first. */
   recentSearchCodes: string[];
   notificationPermission: PermissionState;
-  inAppAlerts: InAppAlert[];
+  /** The alerts that could not be sent as notifications. */
+  inAppAlerts: FearAlert[];
 
   updateSettings(changes: Partial<Settings>): Promise<SaveResult>;
   toggleFavorite(stock: Pick<Stock, 'code' | 'nameKo'>): Promise<SaveResult>;

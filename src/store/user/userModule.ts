@@ -28,7 +28,14 @@ function toggleWatchItem(
     };
   }
   const sortIndex = (items.at(-1)?.sortIndex ?? -1) + 1;
-  const item = { code, nameKo, addedAt: now.toISOString(), sortIndex, lastStage: null };
+  const item = {
+    code,
+    nameKo,
+    addedAt: now.toISOString(),
+    sortIndex,
+    lastStage: null,
+    lastStageDate: null,
+  };
   return { ...watchlist, items: [...items, item] };
 }
 
@@ -74,10 +81,11 @@ export function createUserModule(
       const result = await records.watchlist.updateValue((watchlist) =>
         toggleWatchItem(watchlist, stock, services.clock.getTime()),
       );
-      const { settings, watchlist } = getState();
-      const itemIndex = watchlist.findIndex((item) => item.code === stock.code);
-      if (result === 'saved' && itemIndex >= 0) {
-        if (itemIndex === 0 && settings.fearAlerts) void alerts.requestPermission();
+      const { notificationPermission, settings, watchlist } = getState();
+      if (result === 'saved' && watchlist.some((item) => item.code === stock.code)) {
+        if (settings.fearAlerts && notificationPermission === 'undetermined') {
+          void alerts.requestPermission();
+        }
         void market.getSession().trackFavorite(stock.code);
       }
       return result;

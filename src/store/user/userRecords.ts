@@ -3,7 +3,7 @@ import { LANGUAGES, STAGES, type AlertLogEntry } from '@/src/domain';
 import type { StoreContext } from '../AppState';
 import { createEvictingStorage } from '../persistence/cacheStorage';
 import { createStoredRecord, type StoredRecord } from '../persistence/record';
-import type { InAppAlert, Settings, WatchItem } from './UserSlice';
+import type { FearAlert, Settings, WatchItem } from './UserSlice';
 
 export const DEFAULT_SETTINGS: Settings = {
   language: null,
@@ -18,7 +18,9 @@ export const DEFAULT_SETTINGS: Settings = {
 export interface WatchlistData {
   items: WatchItem[];
   alertLog: AlertLogEntry[];
-  inAppAlerts: InAppAlert[];
+  /** Logged, but not yet scheduled or moved to `inAppAlerts`. */
+  pendingAlerts: FearAlert[];
+  inAppAlerts: FearAlert[];
 }
 
 export interface UserRecords {
@@ -37,7 +39,12 @@ const settingsSchema: z.ZodType<Settings> = z.object({
 });
 
 const stageSchema = z.enum(STAGES);
-const alertSchema = z.object({ code: z.string(), stage: stageSchema });
+const alertSchema = z.object({
+  code: z.string(),
+  stage: stageSchema,
+  stockName: z.string(),
+  isIntraday: z.boolean(),
+});
 
 const watchlistSchema: z.ZodType<WatchlistData> = z.object({
   items: z.array(
@@ -47,10 +54,14 @@ const watchlistSchema: z.ZodType<WatchlistData> = z.object({
       addedAt: z.iso.datetime(),
       sortIndex: z.int(),
       lastStage: stageSchema.nullable(),
+      lastStageDate: z.iso.date().nullable(),
     }),
   ),
-  alertLog: z.array(alertSchema.extend({ notifiedAt: z.iso.datetime() })),
-  inAppAlerts: z.array(alertSchema.extend({ stockName: z.string(), isIntraday: z.boolean() })),
+  alertLog: z.array(
+    z.object({ code: z.string(), stage: stageSchema, notifiedAt: z.iso.datetime() }),
+  ),
+  pendingAlerts: z.array(alertSchema),
+  inAppAlerts: z.array(alertSchema),
 });
 
 export function createUserRecords(context: StoreContext): UserRecords {
@@ -68,7 +79,7 @@ export function createUserRecords(context: StoreContext): UserRecords {
         storage,
         key: 'watchlist',
         schema: watchlistSchema,
-        defaultValue: { items: [], alertLog: [], inAppAlerts: [] },
+        defaultValue: { items: [], alertLog: [], pendingAlerts: [], inAppAlerts: [] },
       },
       ({ items, inAppAlerts }) => setState({ watchlist: items, inAppAlerts }),
     ),

@@ -21,8 +21,13 @@ const chunkSchema = z.object({
 });
 type LedgerChunk = z.infer<typeof chunkSchema>;
 
+const lastChunkCopySchema = z
+  .object({ index: z.int().nonnegative(), chunk: chunkSchema })
+  .nullable();
+type LastChunkCopy = z.infer<typeof lastChunkCopySchema>;
+
 export interface LedgerStorage {
-  /** Saves one entry with a single write and then publishes it. Calls must not overlap. */
+  /** Commits one entry with a single write and then publishes it. Calls must not overlap. */
   appendEntry(reason: LedgerReason, delta: number): Promise<LedgerEntry>;
 }
 
@@ -32,6 +37,16 @@ function defineChunk({ services }: StoreContext, index: number): RecordDefinitio
     key: `ledger.${index}`,
     schema: chunkSchema,
     defaultValue: { openingBalance: 0, entries: [] },
+  };
+}
+
+/** No later opening balance accounts for the last chunk, so it is stored twice. */
+function defineLastChunkCopy({ services }: StoreContext): RecordDefinition<LastChunkCopy> {
+  return {
+    storage: services.secureStorage,
+    key: 'lastLedgerChunk',
+    schema: lastChunkCopySchema,
+    defaultValue: null,
   };
 }
 
@@ -71,6 +86,8 @@ function joinChunks(chunks: (LedgerChunk | null)[]): LedgerEntry[] {
 export async function openLedger(context: StoreContext): Promise<LedgerStorage> {
   const { services, getState, setState } = context;
   const chunks = await readChunks(context);
+  const copy = await readRecord(context, defineLastChunkCopy(context));
+  if (copy && !chunks[copy.index]?.entries.length) chunks[copy.index] = copy.chunk;
   setState({ ledger: joinChunks(chunks) });
 
   return {
@@ -89,6 +106,8 @@ export async function openLedger(context: StoreContext): Promise<LedgerStorage> 
       await writeRecord(defineChunk(context, index), chunk);
       chunks[index] = chunk;
       setState({ ledger: [...ledger, entry] });
+      // The entry is committed, so a failure to copy it must not fail the transaction.
+      await writeRecord(defineLastChunkCopy(context), { index, chunk }).catch(() => {});
       return entry;
     },
   };

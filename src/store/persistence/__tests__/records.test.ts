@@ -17,6 +17,7 @@ const RECORDS = [
   ['watchlist', 'storage'],
   ['recentSearches', 'storage'],
   ['ledger.1', 'secureStorage'],
+  ['lastLedgerChunk', 'secureStorage'],
   ['unlocks', 'secureStorage'],
   ['entitlement', 'secureStorage'],
 ];
@@ -40,7 +41,7 @@ describe('the version 1 fixture', () => {
       hasQuarantinedRecord: false,
       settings: { language: 'ja', voiceRate: 1.5, subtitles: false, disclaimerAck: true },
       watchlist: [
-        { code: '800010', nameKo: '가람전자', lastStage: 'FEAR' },
+        { code: '800010', nameKo: '가람전자', lastStage: 'FEAR', lastStageDate: '2027-01-07' },
         { code: '8000Z0', nameKo: '누리제약', lastStage: null },
       ],
       inAppAlerts: [{ code: '800010', stage: 'FEAR', isIntraday: true }],

@@ -107,6 +107,48 @@ describe('stage changes', () => {
   });
 });
 
+describe('refreshes on different trading days', () => {
+  /** Seeds by the stages of their last four days: F is a fear stage, N any other. */
+  const SEEDS = { FFFF: 0, FFNF: 5, FFNN: 15, NFNF: 16, NNNF: 37, FNNF: 76, FNFF: 186 };
+
+  async function countAlerts(stagePattern, [starDayIndex, ...refreshDayIndexes], options) {
+    const candles = createCandles(SEEDS[stagePattern]);
+    const app = await loadApp();
+    async function refreshOnDay(dayIndex) {
+      app.backend.setStock(
+        { code: CODE },
+        candles.slice(0, candles.length - 3 + dayIndex),
+        options,
+      );
+      app.clock.advanceTime(DAY_MS);
+      await app.refreshData();
+    }
+    await refreshOnDay(starDayIndex);
+    await app.toggleFavorite(CODE);
+    for (const dayIndex of refreshDayIndexes) await refreshOnDay(dayIndex);
+    return app.notifier.scheduledAlerts.length;
+  }
+
+  it.each([
+    ['FFNF', [0, 1, 2, 3], 1],
+    ['NFNF', [0, 1, 2, 3], 2],
+    ['FNNF', [0, 1, 2, 3, 3], 1],
+    ['FNFF', [0, 3], 1],
+    ['FNFF', [2, 3], 0],
+    ['FFNN', [0, 1, 2, 3], 0],
+    ['FFFF', [0, 1, 2, 3], 0],
+  ])(
+    '%s, refreshed only in the trading hours of days %j, sends %i',
+    async (stagePattern, dayIndexes, alertCount) => {
+      expect(await countAlerts(stagePattern, dayIndexes, { isIntraday: true })).toBe(alertCount);
+    },
+  );
+
+  it('ignores a stage that is older than lastStage', async () => {
+    expect(await countAlerts('NNNF', [2, 3, 2, 3], { isIntraday: false })).toBe(1);
+  });
+});
+
 describe('one alert per stock and local day', () => {
   it.each([
     ['just before midnight', new Date(2027, 0, 7, 23, 59, 59), 1],
@@ -166,6 +208,23 @@ describe('delivery', () => {
     jest.spyOn(app.notifier, 'schedule').mockRejectedValue(new Error('No channel'));
     await refreshThroughStages(app, ['FEAR']);
     expect(app.state.inAppAlerts).toEqual([FEAR_ALERT]);
+  });
+
+  it('shows an in-app alert when the app was killed before scheduling', async () => {
+    const app = await launchWithFavorite();
+    jest.spyOn(app.notifier, 'schedule').mockReturnValueOnce(new Promise(() => {}));
+    setStage(app, 'FEAR');
+    void app.state.refreshData();
+    await runUntilIdle();
+    expect((await launchApp(app.services)).state.inAppAlerts).toEqual([FEAR_ALERT]);
+  });
+
+  it('never shows a scheduled alert in the app', async () => {
+    const app = await launchWithFavorite();
+    const shownAlerts = [];
+    app.store.subscribe(({ inAppAlerts }) => shownAlerts.push(...inAppAlerts));
+    await refreshThroughStages(app, ['FEAR', 'FEAR']);
+    expect(shownAlerts).toEqual([]);
   });
 
   it('alerts in the background while the secure store is locked', async () => {

@@ -74,6 +74,21 @@ describe('notification permission', () => {
     expect(app.state.notificationPermission).toBe('granted');
   });
 
+  it('is requested on a later star while it is still undetermined', async () => {
+    const { services, codes } = createMarket(2);
+    services.notifier.promptAnswer = 'undetermined';
+    const app = await launchApp(services);
+    for (const code of codes) await app.toggleFavorite(code);
+    expect(app.notifier.permissionRequestCount).toBe(2);
+  });
+
+  it('is not requested by a star after a refusal', async () => {
+    const { services, codes } = createMarket(1);
+    services.notifier.permission = 'denied';
+    await (await launchApp(services)).toggleFavorite(codes[0]);
+    expect(services.notifier.permissionRequestCount).toBe(0);
+  });
+
   it('is requested when the switch is turned on, not while it is off', async () => {
     const { services, codes } = createMarket(1);
     const app = await launchApp(services);

@@ -31,14 +31,22 @@ it.each([
   expect(getBalance(ledger)).toBe(getBalance(app.state.ledger) + 10);
 });
 
-it('continues from the earlier chunks when the last one is corrupt', async () => {
-  const app = await loadWithEntries(20);
-  app.secureStorage.items.set('ledger.1', '{');
-  const { state } = await loadApp(app.services);
-  expect(state).toMatchObject({
-    ledger: app.state.ledger.slice(0, 16),
-    hasQuarantinedRecord: true,
-  });
-  await state.watchAd();
-  expect(getBalance((await loadApp(app.services)).state.ledger)).toBe(30 + 15 * 5 + 10);
+it.each([
+  ['corrupt', 20, (items) => items.set('ledger.1', '{')],
+  ['missing', 20, (items) => items.delete('ledger.1')],
+  ['corrupt and the only one', 3, (items) => items.set('ledger.0', '{')],
+])('keeps every entry when the last chunk is %s', async (_, entryCount, damageItems) => {
+  const app = await loadWithEntries(entryCount);
+  damageItems(app.secureStorage.items);
+  await loadApp(app.services);
+  await (await loadApp(app.services)).state.watchAd();
+  const { ledger } = (await loadApp(app.services)).state;
+  expect(ledger).toMatchObject([...app.state.ledger, { reason: 'AD' }]);
+});
+
+it('keeps an entry whose copy cannot be written', async () => {
+  const app = await loadApp();
+  app.secureStorage.shouldFailWrite = (key) => key === 'lastLedgerChunk';
+  expect(await app.state.watchAd()).toBe('credited');
+  expect(getBalance((await loadApp(app.services)).state.ledger)).toBe(40);
 });

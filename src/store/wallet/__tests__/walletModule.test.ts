@@ -137,7 +137,8 @@ describe('unlock', () => {
   it.each([
     [0, 20, false],
     [1, 20, false],
-    [2, 10, true],
+    [2, 20, false],
+    [3, 10, true],
   ])(
     'interrupted after %i writes, leaves %i after a restart',
     async (writeCount, balance, hasPass) => {
@@ -159,7 +160,7 @@ it('keeps the ledger equal to the reported results, and never negative, under ra
     type: constantFrom('checkIn', 'ad', 'unlock', 'unlock', 'reset', 'restart'),
     feature: constantFrom(...LOCKED_FEATURES),
     elapsedHours: integer({ min: -30, max: 40 }),
-    allowedWriteCount: constantFrom(0, 1, 2, Infinity, Infinity),
+    allowedWriteCount: constantFrom(0, 1, 2, 3, Infinity, Infinity),
   });
   const property = asyncProperty(
     array(action, { minLength: 10, maxLength: 40 }),
