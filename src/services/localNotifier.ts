@@ -14,9 +14,16 @@ async function saveChannel(language: Language): Promise<void> {
   });
 }
 
-function getPermissionState(status: Notifications.NotificationPermissionsStatus): PermissionState {
-  if (status.granted) return 'granted';
-  return status.canAskAgain ? 'undetermined' : 'denied';
+async function getPermissionState({
+  granted,
+  canAskAgain,
+}: Notifications.NotificationPermissionsStatus): Promise<PermissionState> {
+  // Null on iOS, and on Android until permission is first requested.
+  const channel = await Notifications.getNotificationChannelAsync(CHANNEL_ID);
+  if (channel?.importance === Notifications.AndroidImportance.NONE) return 'denied';
+  if (granted) return 'granted';
+  // Android 13 reports the same status before the first prompt and after one refusal.
+  return canAskAgain && !channel ? 'undetermined' : 'denied';
 }
 
 export function createLocalNotifier(): Notifier {
@@ -35,8 +42,7 @@ export function createLocalNotifier(): Notifier {
     async requestPermission() {
       // Android 13 shows the permission prompt only when a channel exists.
       await saveChannel(getDeviceLanguage());
-      const { granted } = await Notifications.requestPermissionsAsync();
-      return granted ? 'granted' : 'denied';
+      return getPermissionState(await Notifications.requestPermissionsAsync());
     },
 
     async permissionState() {

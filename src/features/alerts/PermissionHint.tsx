@@ -2,10 +2,13 @@ import type { ReactNode } from 'react';
 import { Linking } from 'react-native';
 import { MenuRow } from '@/src/components';
 import { useTranslator } from '@/src/i18n';
+import { useAppStore } from '@/src/store';
 
-/** Says that notifications are not permitted, and opens the system settings. */
+/** Links to the system settings while notification permission is denied. */
 export function PermissionHint(): ReactNode {
   const { translate } = useTranslator();
+  const isDenied = useAppStore((state) => state.notificationPermission === 'denied');
+  if (!isDenied) return null;
   return (
     <MenuRow
       title={translate('alerts.openSystemSettings')}

@@ -30,7 +30,6 @@ export function SettingsScreen(): ReactNode {
   const reportSaveResult = useReportSaveResult();
   const settings = useAppStore((state) => state.settings);
   const updateSettings = useAppStore((state) => state.updateSettings);
-  const isPermissionDenied = useAppStore((state) => state.notificationPermission === 'denied');
   const saveChanges = (changes: Partial<Settings>): Promise<void> =>
     updateSettings(changes).then(reportSaveResult);
 
@@ -54,7 +53,7 @@ export function SettingsScreen(): ReactNode {
             isOn={settings.fearAlerts}
             onChange={(fearAlerts) => saveChanges({ fearAlerts })}
           />
-          {settings.fearAlerts && isPermissionDenied && <PermissionHint />}
+          {settings.fearAlerts && <PermissionHint />}
         </Section>
         <Section title={translate('settings.voiceSection')}>
           <View>

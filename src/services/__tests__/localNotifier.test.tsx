@@ -2,10 +2,11 @@ import * as Notifications from 'expo-notifications';
 import { createLocalNotifier } from '../localNotifier';
 
 jest.mock('expo-notifications', () => ({
-  AndroidImportance: { HIGH: 6 },
+  AndroidImportance: { NONE: 2, HIGH: 6 },
   addNotificationResponseReceivedListener: jest.fn(),
   clearLastNotificationResponse: jest.fn(),
   getLastNotificationResponse: jest.fn(),
+  getNotificationChannelAsync: jest.fn(),
   getPermissionsAsync: jest.fn(),
   requestPermissionsAsync: jest.fn(async () => ({ granted: true })),
   scheduleNotificationAsync: jest.fn(),
@@ -39,11 +40,15 @@ test('the channel exists before permission is requested', async () => {
 });
 
 test.each([
-  [{ granted: true, canAskAgain: true }, 'granted'],
-  [{ granted: false, canAskAgain: true }, 'undetermined'],
-  [{ granted: false, canAskAgain: false }, 'denied'],
-])('the permission %j is %s', async (status, expected) => {
+  [{ granted: true, canAskAgain: true }, null, 'granted'],
+  [{ granted: true, canAskAgain: true }, { importance: 6 }, 'granted'],
+  [{ granted: true, canAskAgain: true }, { importance: 2 }, 'denied'],
+  [{ granted: false, canAskAgain: true }, null, 'undetermined'],
+  [{ granted: false, canAskAgain: true }, { importance: 6 }, 'denied'],
+  [{ granted: false, canAskAgain: false }, null, 'denied'],
+])('the permission %j with the channel %j is %s', async (status, channel, expected) => {
   Notifications.getPermissionsAsync.mockResolvedValue(status);
+  Notifications.getNotificationChannelAsync.mockResolvedValue(channel);
   expect(await createLocalNotifier().permissionState()).toBe(expected);
 });
 

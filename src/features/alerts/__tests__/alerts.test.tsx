@@ -19,6 +19,7 @@ async function enterFearWithoutPermission(candleOptions = {}) {
   await pressControl('삼성전자 관심종목에 추가');
   services.backend.setStock(SAMSUNG, createCandles(3), candleOptions);
   await reopenApp();
+  return services;
 }
 
 test('the in-app banner opens its stock', async () => {
@@ -36,6 +37,14 @@ test('the in-app banner links to the system settings', async () => {
   await enterFearWithoutPermission();
   await pressControl('기기 설정 열기');
   expect(Linking.openSettings).toHaveBeenCalledTimes(1);
+});
+
+test('the in-app banner drops its link once permission is granted', async () => {
+  const { notifier } = await enterFearWithoutPermission();
+  notifier.permission = 'granted';
+  await reopenApp();
+  expect(screen.getByText(ALERT_TEXT)).toBeOnTheScreen();
+  expect(screen.queryByText('기기 설정 열기')).toBeNull();
 });
 
 test('the in-app banner can be dismissed', async () => {

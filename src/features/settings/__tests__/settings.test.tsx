@@ -1,5 +1,5 @@
 import { screen } from '@testing-library/react-native';
-import { pressControl, renderApp, restartApp } from '@/test/renderApp';
+import { createMarketServices, pressControl, renderApp, restartApp } from '@/test/renderApp';
 
 async function openResetSheetWithFavorite() {
   const app = await renderApp();
@@ -21,6 +21,13 @@ test('with voice off, Detail has no voice button', async () => {
   await pressControl('음성 해설', 'switch');
   await restartApp(services, '/stock/005930');
   expect(screen.queryByRole('button', { name: '음성으로 듣기' })).toBeNull();
+});
+
+test('denied notification permission shows a link to the system settings', async () => {
+  const services = createMarketServices();
+  services.notifier.permission = 'denied';
+  await renderApp('/settings', services);
+  expect(screen.getByRole('button', { name: '기기 설정 열기' })).toBeOnTheScreen();
 });
 
 test('cancelling Reset keeps the favourites', async () => {
