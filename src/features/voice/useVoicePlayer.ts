@@ -1,5 +1,6 @@
 import { useFocusEffect } from 'expo-router';
-import { useCallback, useRef, useState } from 'react';
+import { useCallback, useEffect, useRef, useState } from 'react';
+import { AppState } from 'react-native';
 import { useTranslator } from '@/src/i18n';
 import { useAppStore, useServices } from '@/src/store';
 import { playScript, type Playback } from './playScript';
@@ -11,7 +12,7 @@ export interface VoicePlayer {
   stopPlayback(): void;
 }
 
-/** Playback stops when the screen loses focus. */
+/** Playback stops when the screen loses focus or the app moves to the background. */
 export function useVoicePlayer(): VoicePlayer {
   const { speech } = useServices();
   const { language } = useTranslator();
@@ -27,6 +28,12 @@ export function useVoicePlayer(): VoicePlayer {
     setPlayback(null);
   }, [speech]);
   useFocusEffect(useCallback(() => stopPlayback, [stopPlayback]));
+  useEffect(() => {
+    const subscription = AppState.addEventListener('change', (appState) => {
+      if (appState === 'background') stopPlayback();
+    });
+    return () => subscription.remove();
+  }, [stopPlayback]);
 
   async function startPlayback(sentences: string[]): Promise<void> {
     stopPlayback();

@@ -1,4 +1,5 @@
 import { act, screen } from '@testing-library/react-native';
+import { AppState } from 'react-native';
 import { advanceTimers, createMarketServices, pressControl, renderApp } from '@/test/renderApp';
 
 const FIRST_SENTENCE = '삼성전자, 지금 탐욕 단계예요.';
@@ -62,5 +63,13 @@ test('a sentence that the engine fails to speak stays as a subtitle', async () =
 test.each(['그만 듣기', '뒤로'])('pressing %s ends the speech', async (controlName) => {
   const speech = await playVoice();
   await pressControl(controlName);
+  expect(speech.isSpeaking).toBe(false);
+});
+
+test('sending the app to the background ends the speech', async () => {
+  const speech = await playVoice();
+  for (const [eventName, listener] of AppState.addEventListener.mock.calls) {
+    if (eventName === 'change') await act(() => listener('background'));
+  }
   expect(speech.isSpeaking).toBe(false);
 });
