@@ -1,3 +1,4 @@
+import { bisectLeft, bisectRight } from 'd3-array';
 import { getStage, STAGES, type SectorSummary } from '@/src/domain';
 import {
   describeChange,
@@ -23,8 +24,10 @@ export interface MetricValue {
 
 function getChangeColors(percent: number): SurfaceColors {
   const rounded = roundNumber(percent, 2);
-  const bandIndex = CHANGE_BOUNDARIES.filter((boundary) => rounded > boundary).length;
-  return rounded === 0 ? GREY_COLORS : STAGE_COLORS[STAGES[bandIndex]];
+  if (rounded === 0) return GREY_COLORS;
+  // As with the stages, a boundary belongs to the band that is further from zero.
+  const findBandIndex = rounded < 0 ? bisectLeft : bisectRight;
+  return STAGE_COLORS[STAGES[findBandIndex(CHANGE_BOUNDARIES, rounded)]];
 }
 
 export function getMetricValue(
