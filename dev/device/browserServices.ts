@@ -8,7 +8,6 @@ export const browserServices: Partial<Services> = {
   secureStorage: {
     getItem: (key) => AsyncStorage.getItem(SECURE_KEY_PREFIX + key),
     setItem: (key, value) => AsyncStorage.setItem(SECURE_KEY_PREFIX + key, value),
-    removeItem: (key) => AsyncStorage.removeItem(SECURE_KEY_PREFIX + key),
   },
   // Denied, so that a Fear alert shows as the in-app banner.
   notifier: {

@@ -6,11 +6,11 @@ export type Unsubscribe = () => void;
 export interface KeyValueStorage {
   getItem(key: string): Promise<string | null>;
   setItem(key: string, value: string): Promise<void>;
-  removeItem(key: string): Promise<void>;
 }
 
 export interface ListableStorage extends KeyValueStorage {
   getAllKeys(): Promise<readonly string[]>;
+  removeItem(key: string): Promise<void>;
 }
 
 export interface Clock {

@@ -7,5 +7,4 @@ const OPTIONS = { keychainAccessible: SecureStore.AFTER_FIRST_UNLOCK };
 export const secureStorage: KeyValueStorage = {
   getItem: (key) => SecureStore.getItemAsync(key, OPTIONS),
   setItem: (key, value) => SecureStore.setItemAsync(key, value, OPTIONS),
-  removeItem: (key) => SecureStore.deleteItemAsync(key, OPTIONS),
 };

@@ -9,7 +9,6 @@ export const wallet = defineMessages({
     checkedIn: '오늘 출석 완료',
     watchAd: '광고 보기 +%{antCount}',
     adsRemaining: '오늘 %{adCount}번 더 받을 수 있어요',
-    credited: '개미 %{antCount}마리를 받았어요.',
     adResult: {
       closedEarly: '광고를 끝까지 봐야 개미를 받아요.',
       failed: '광고를 불러오지 못했어요. 잠시 후 다시 시도해 주세요.',
@@ -37,7 +36,6 @@ export const wallet = defineMessages({
     checkedIn: 'Checked in today',
     watchAd: 'Watch ad +%{antCount}',
     adsRemaining: 'Ad rewards left today: %{adCount}',
-    credited: 'You earned %{antCount} Ants.',
     adResult: {
       closedEarly: 'Watch the whole ad to earn Ants.',
       failed: 'Couldn’t load the ad. Try again shortly.',
@@ -65,7 +63,6 @@ export const wallet = defineMessages({
     checkedIn: '本日チェックイン済み',
     watchAd: '広告を見る +%{antCount}',
     adsRemaining: '本日あと%{adCount}回受け取れます',
-    credited: 'アリ%{antCount}匹を受け取りました。',
     adResult: {
       closedEarly: '広告を最後まで見るとアリを受け取れます。',
       failed: '広告を読み込めませんでした。後でもう一度お試しください。',
@@ -93,7 +90,6 @@ export const wallet = defineMessages({
     checkedIn: '今日已签到',
     watchAd: '看广告 +%{antCount}',
     adsRemaining: '今天还可领取%{adCount}次',
-    credited: '已获得%{antCount}只蚂蚁。',
     adResult: {
       closedEarly: '看完广告才能获得蚂蚁。',
       failed: '广告加载失败，请稍后重试。',

@@ -65,7 +65,6 @@ export function createCacheStorage(storage: ListableStorage): CacheStorage {
 export function createEvictingStorage(storage: ListableStorage): KeyValueStorage {
   return {
     getItem: (key) => storage.getItem(key),
-    removeItem: (key) => storage.removeItem(key),
     setItem(key, value) {
       const writeItem = (): Promise<void> => storage.setItem(key, value);
       return writeItem()
