@@ -1,11 +1,11 @@
-import { insertNewStocks } from '../repositories/stocks';
+import { getMarketsByCode, insertNewStocks } from '../repositories/stocks';
 import type { ServerContext } from '../ServerContext';
 import { saveSnapshots } from './saveSnapshots';
 
 /** Returns the codes that the source finds for `query`, and adds unknown ones to the directory. */
 export async function lookUpStocks(context: ServerContext, query: string): Promise<string[]> {
   const { pool, quoteSource, clock, logger } = context;
-  const stocks = await quoteSource.searchStocks(query);
+  const stocks = await quoteSource.searchStocks(query, await getMarketsByCode(pool));
   const newCodes = await insertNewStocks(pool, stocks);
   if (newCodes.length > 0) {
     try {

@@ -33,6 +33,15 @@ export async function findListedStocks(database: Queryable, codes: string[]): Pr
   return rows.map((row) => row.stock);
 }
 
+/** Returns the market of every stored stock, listed or not. */
+export async function getMarketsByCode(database: Queryable): Promise<Map<string, Market>> {
+  const { rows } = await database.query<[string, Market]>({
+    text: 'SELECT code, market FROM stocks',
+    rowMode: 'array',
+  });
+  return new Map(rows);
+}
+
 /** Returns a digest of the columns from which the search index is built. */
 export async function getDirectoryVersion(database: Queryable): Promise<string> {
   const { rows } = await database.query<{ version: string | null }>(

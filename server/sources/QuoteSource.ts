@@ -65,5 +65,6 @@ export interface QuoteSource {
   fetchTradingDays(): Promise<string[]>;
   /** Resolves to false only when the source confirms that `code` is not listed. */
   fetchIsListed(code: string): Promise<boolean>;
-  searchStocks(query: string): Promise<StockIdentity[]>;
+  /** A result whose code is not in `knownMarkets` can cost one more request, for its market. */
+  searchStocks(query: string, knownMarkets: Map<string, Market>): Promise<StockIdentity[]>;
 }

@@ -1,3 +1,4 @@
+import type { Market } from '@/src/domain';
 import { fetchMasterNames } from './krxMaster';
 import { fetchSuggestions } from './naver/autocomplete';
 import { fetchDayChart, fetchTradingDays } from './naver/dayChart';
@@ -5,7 +6,7 @@ import { fetchDirectory } from './naver/directory';
 import { fetchEtfCategories } from './naver/etfCategories';
 import { fetchStockSectors } from './naver/industries';
 import { fetchStockEndType } from './naver/integration';
-import { getMarket } from './naver/market';
+import { getMarket, type Exchange } from './naver/market';
 import { fetchSnapshots } from './naver/polling';
 import type { QuoteSource, StockIdentity } from './QuoteSource';
 import { createSourceClients, type LiveSourceOptions, type SourceClients } from './sourceClients';
@@ -23,13 +24,24 @@ async function fetchSectors(clients: SourceClients): Promise<Map<string, string>
   }
 }
 
-async function searchStocks(clients: SourceClients, query: string): Promise<StockIdentity[]> {
+async function fetchMarket(
+  clients: SourceClients,
+  code: string,
+  exchange: Exchange,
+): Promise<Market | null> {
+  // Only a KOSPI code can be an ETF or an ETN.
+  if (exchange !== 'KOSPI') return exchange;
+  return getMarket(exchange, await fetchStockEndType(clients.naverStocks, code, 'search'));
+}
+
+async function searchStocks(
+  clients: SourceClients,
+  query: string,
+  knownMarkets: Map<string, Market>,
+): Promise<StockIdentity[]> {
   const stocks: StockIdentity[] = [];
   for (const { code, nameKo, exchange } of await fetchSuggestions(clients.naverSearch, query)) {
-    // Only a KOSPI suggestion can be an ETF or an ETN.
-    const stockEndType =
-      exchange === 'KOSPI' ? await fetchStockEndType(clients.naverStocks, code, 'search') : 'stock';
-    const market = getMarket(exchange, stockEndType);
+    const market = knownMarkets.get(code) ?? (await fetchMarket(clients, code, exchange));
     if (market) stocks.push({ code, nameKo, market });
   }
   return stocks;
@@ -55,6 +67,6 @@ export function createLiveQuoteSource(options: LiveSourceOptions): QuoteSource {
     fetchTradingDays: () => fetchTradingDays(clients.naverChart, clock.getTime()),
     fetchIsListed: async (code) =>
       (await fetchStockEndType(clients.naverStocks, code, 'job')) !== null,
-    searchStocks: (query) => searchStocks(clients, query),
+    searchStocks: (query, knownMarkets) => searchStocks(clients, query, knownMarkets),
   };
 }

@@ -43,6 +43,14 @@ test('adds a stock that the live lookup finds to the directory', async () => {
   expect((await server.client.getDailyColumns('0200A0')).date).toHaveLength(HISTORY_LENGTH);
 });
 
+test('a live lookup that finds a stored stock takes one request', async () => {
+  server.upstream.market.findStock('00088K').nameKo = '푸른물산';
+  server.upstream.requests.length = 0;
+
+  expect(await searchCodes('푸른물산')).toEqual(['00088K']);
+  expect(server.upstream.requests).toMatchObject([{ route: 'autocomplete' }]);
+});
+
 test('returns a found stock whose quote failed', async () => {
   server.addStock('0200A0', { nameKo: '새내기로봇', market: 'KOSDAQ' });
   server.upstream.injectFault('polling', FAULTS.serverError);

@@ -12,7 +12,7 @@ const ROUTE_CALLS = {
   integration: ['Naver stocks', (source) => source.fetchIsListed('005930')],
   dayChart: ['Naver chart', (source) => source.fetchHistory(buildHistoryRequest())],
   polling: ['Naver polling', (source) => source.fetchSnapshots(['005930'])],
-  autocomplete: ['Naver search', (source) => source.searchStocks('삼성')],
+  autocomplete: ['Naver search', (source) => source.searchStocks('삼성', new Map())],
   yahooChart: [
     'Yahoo',
     (source) => source.fetchHistory(buildHistoryRequest({ provider: 'fallback' })),

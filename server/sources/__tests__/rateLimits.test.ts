@@ -42,7 +42,7 @@ function requestHistories(requestCount, priority, provider = 'primary') {
 }
 
 function requestSearches(requestCount) {
-  return Array.from({ length: requestCount }, () => source.searchStocks('삼성'));
+  return Array.from({ length: requestCount }, () => source.searchStocks('삼성', new Map()));
 }
 
 async function settleRequests(...promiseGroups) {

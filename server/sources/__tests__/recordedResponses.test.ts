@@ -85,7 +85,7 @@ describeWithReferenceData('recorded responses', () => {
   ])('%s has %i Korean stocks', async (fileName, stockCount) => {
     serveRecording('autocomplete', fileName);
     serveRecording('integration', 'naver-integration-406820.json');
-    expect(await fixture.source.searchStocks('삼성')).toMatchObject(
+    expect(await fixture.source.searchStocks('삼성', new Map())).toMatchObject(
       Array(stockCount).fill({ market: 'KOSPI', nameKo: expect.stringMatching(/^삼성/) }),
     );
   });
