@@ -2,6 +2,8 @@ import { addDays, getSeoulDateAndTime } from '@/src/domain';
 
 /** Times of day in Asia/Seoul. Trading includes the after-market. */
 export const TRADING_START_TIME = '09:00';
+export const REGULAR_END_TIME = '15:30';
+export const AFTER_MARKET_START_TIME = '16:00';
 export const TRADING_END_TIME = '20:00';
 /** By this time the sources have left their pre-open state and list the new trading day. */
 export const AFTER_OPEN_TIME = '09:05';

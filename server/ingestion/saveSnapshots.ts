@@ -1,10 +1,24 @@
+import type { Market } from '@/src/domain';
 import type { Queryable } from '../database/pool';
-import { getLastFinishedDate } from '../marketHours';
+import { getLastFinishedDate, REGULAR_END_TIME } from '../marketHours';
 import { saveQuotes } from '../repositories/quotes';
-import { updateStatuses } from '../repositories/stocks';
+import { getMarketsByCode, updateStatuses } from '../repositories/stocks';
 import { getTaskRuns } from '../repositories/taskRuns';
 import { listRecentTradingDays } from '../repositories/tradingDays';
-import type { StockSnapshot } from '../sources/QuoteSource';
+import type { SourceQuote, StockSnapshot } from '../sources/QuoteSource';
+
+function correctSession(
+  quote: SourceQuote,
+  market: Market | undefined,
+  lastFinishedDate: string,
+): SourceQuote {
+  if (quote.date <= lastFinishedDate) return { ...quote, session: 'FINAL' };
+  // ETFs do not trade in the after-market, although the source still updates their rows.
+  if (market === 'ETF' && quote.session === 'AFTER_MARKET') {
+    return { ...quote, session: 'REGULAR', time: REGULAR_END_TIME };
+  }
+  return quote;
+}
 
 /**
  * Stores each snapshot's status and market cap. The date of a quote is only that of an update, so
@@ -21,9 +35,10 @@ export async function saveSnapshots(
     areTradingDaysCurrent && date > tradingDays[0] && !tradingDays.includes(date);
 
   const lastFinishedDate = getLastFinishedDate(now);
+  const marketsByCode = await getMarketsByCode(database);
   const quotes = snapshots.flatMap(({ code, quote }) => {
     if (!quote?.volume || isClosedDay(quote.date)) return [];
-    return [{ ...quote, code, session: quote.date <= lastFinishedDate ? 'FINAL' : quote.session }];
+    return [{ ...correctSession(quote, marketsByCode.get(code), lastFinishedDate), code }];
   });
   await updateStatuses(database, snapshots);
   await saveQuotes(database, quotes);

@@ -34,6 +34,31 @@ test('labels a quote with its session through the day', async () => {
   ]);
 });
 
+test('dates a price between the regular session and the after-market at 15:30', async () => {
+  server.advanceTo(MONDAY, '15:50');
+  server.upstream.market.status = 'CLOSE';
+  await server.runIngestion();
+
+  expect(await getQuote()).toMatchObject({ date: MONDAY, time: '15:30', session: 'REGULAR' });
+});
+
+test('keeps the time of a regular session that is still open after 15:30', async () => {
+  await server.ingestAt(MONDAY, '15:50');
+
+  expect(await getQuote()).toMatchObject({ date: MONDAY, time: '15:50', session: 'REGULAR' });
+});
+
+test.each([
+  ['14:05', { time: '14:05', session: 'REGULAR' }],
+  ['17:10', { time: '15:30', session: 'REGULAR' }],
+  ['20:30', { time: null, session: 'FINAL' }],
+])('gives an ETF, which has no after-market, at %s the quote %j', async (time, expectedFields) => {
+  server.addStock('069500', { market: 'ETF' });
+  await server.ingestAt(MONDAY, time);
+
+  expect(await getQuote('069500')).toMatchObject({ date: MONDAY, ...expectedFields });
+});
+
 describe.each(['-', '', 'N/A'])('"%s" for a number', (missingValue) => {
   test.each([
     [['closePriceRaw']],

@@ -1,9 +1,12 @@
 import { z } from 'zod';
 import { getSeoulDateAndTime, type DateAndTime, type QuoteSession } from '@/src/domain';
-import { TRADING_END_TIME, TRADING_START_TIME } from '../../marketHours';
+import {
+  AFTER_MARKET_START_TIME,
+  REGULAR_END_TIME,
+  TRADING_END_TIME,
+  TRADING_START_TIME,
+} from '../../marketHours';
 import type { SourceQuote, StockSnapshot } from '../QuoteSource';
-
-const AFTER_MARKET_START_TIME = '16:00';
 
 /** Naver sends a number as a string and has several spellings for a missing one. */
 export const numberSchema = z
@@ -50,13 +53,21 @@ function getSession(row: QuoteRow, updateTime: DateAndTime, now: Date): QuoteSes
   return isAfterMarket ? 'AFTER_MARKET' : 'REGULAR';
 }
 
+/** A row that is updated between the two sessions holds the regular session's last price. */
+function getPriceTime(row: QuoteRow, { time }: DateAndTime): string {
+  const isBetweenSessions =
+    row.marketStatus === 'CLOSE' && time > REGULAR_END_TIME && time < AFTER_MARKET_START_TIME;
+  return isBetweenSessions ? REGULAR_END_TIME : time;
+}
+
 function toQuote(row: QuoteRow, now: Date): SourceQuote | null {
   if (row.closePriceRaw === null || !row.localTradedAt) return null;
   const updateTime = getSeoulDateAndTime(new Date(row.localTradedAt));
   // Before the open, a row has today's date with the previous close and a change of 0.
   if (row.marketStatus === 'PREOPEN' || updateTime.time < TRADING_START_TIME) return null;
   return {
-    ...updateTime,
+    date: updateTime.date,
+    time: getPriceTime(row, updateTime),
     session: getSession(row, updateTime, now),
     open: row.openPriceRaw,
     high: row.highPriceRaw,
