@@ -4,6 +4,7 @@ import { normalizeText } from './normalization';
 import { createTerms, parseQuery, type MatchType, type Query } from './query';
 import { findLeadingEtfBrand } from './readings';
 import type { SearchIndex } from './searchIndex';
+import { extractStockCode } from './stockCode';
 import type { KeyKind } from './stockKeys';
 
 /** Above the longest listed name, which is an English one of about 70 characters. */
@@ -100,6 +101,7 @@ const INTERPRETATIONS: Matcher[] = [
   (index, query) => matchAllWords(index, query.input.split(/\s+/)),
   createKeyMatcher('prefix', ['phonetic']),
   createKeyMatcher('substring', ['romanized']),
+  createCorrectingMatcher(extractStockCode),
 ];
 
 /** Returns the codes of at most `limit` stocks that match `input`, best match first. */

@@ -19,3 +19,9 @@ export function parseStockCode(text: string): string | null {
   const code = normalizeCode(text);
   return STOCK_CODE_PATTERN.test(code) ? code : null;
 }
+
+/** Returns the first word of `text` that is a code, as in `삼성전자(005930)`; '' if none is. */
+export function extractStockCode(text: string): string {
+  const words = text.normalize('NFKC').split(/[\s()[\]]+/);
+  return words.map(parseStockCode).find((code) => code !== null) ?? '';
+}
