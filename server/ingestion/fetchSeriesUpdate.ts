@@ -22,7 +22,6 @@ export function createHistoryError(provider: HistoryProvider, reason: string): S
   return new SourceError(`The ${provider} history source`, null, reason);
 }
 
-/** Returns the finished candles in date order. Of two with one date, the later row is kept. */
 async function fetchFinishedCandles(
   request: SeriesRequest,
   provider: HistoryProvider,
@@ -32,9 +31,7 @@ async function fetchFinishedCandles(
   if (candles.length === 0 && (request.hasTraded || request.stored?.lastDate)) {
     throw createHistoryError(provider, `the history of ${request.code} is empty`);
   }
-  return [...new Map(candles.map((candle) => [candle.date, candle])).values()]
-    .filter(({ date }) => date >= (fromDate ?? '') && date <= request.lastFinishedDate)
-    .sort((left, right) => (left.date < right.date ? -1 : 1));
+  return candles.filter(({ date }) => date >= (fromDate ?? '') && date <= request.lastFinishedDate);
 }
 
 async function fetchWholeSeries(

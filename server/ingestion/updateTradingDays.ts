@@ -1,9 +1,8 @@
 import { addDays, getSeoulDateAndTime, normalizeCandles } from '@/src/domain';
 import { insertTradingDays } from '../repositories/tradingDays';
 import type { ServerContext } from '../ServerContext';
+import { REFERENCE_STOCK } from '../sources/referenceStock';
 
-/** Samsung Electronics, which trades on every trading day. */
-const REFERENCE_STOCK = { code: '005930', market: 'KOSPI' } as const;
 const FALLBACK_DAY_COUNT = 30;
 
 async function fetchFallbackTradingDays({ quoteSource, clock }: ServerContext): Promise<string[]> {

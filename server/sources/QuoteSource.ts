@@ -59,7 +59,7 @@ export interface QuoteSource {
   fetchEnglishNames(): Promise<Map<string, string>>;
   /** Resolves to today's quotes. Unknown codes are omitted. */
   fetchSnapshots(codes: string[]): Promise<StockSnapshot[]>;
-  /** Resolves to daily candles, oldest first and not normalized. The last can be unfinished. */
+  /** Resolves to one candle a date, oldest first and not normalized. The last can be unfinished. */
   fetchHistory(request: HistoryRequest): Promise<Candle[]>;
   /** Resolves to the market's recent trading days, oldest first, including a day in progress. */
   fetchTradingDays(): Promise<string[]>;

@@ -1,7 +1,7 @@
 import { addDays, getSeoulDateAndTime } from '@/src/domain';
 import { fetchMasterNames } from './krxMaster';
 import { fetchSuggestions } from './naver/autocomplete';
-import { fetchDayChart, REFERENCE_CODE } from './naver/dayChart';
+import { fetchDayChart } from './naver/dayChart';
 import { fetchExchangeDirectory } from './naver/directory';
 import { fetchEtfCategories } from './naver/etfCategories';
 import { fetchIndustries, fetchIndustryCodes } from './naver/industries';
@@ -9,10 +9,10 @@ import { fetchStockEndType } from './naver/integration';
 import type { Exchange } from './naver/market';
 import { fetchSnapshots } from './naver/polling';
 import type { StockSnapshot } from './QuoteSource';
+import { REFERENCE_STOCK } from './referenceStock';
 import { createSourceClients, type LiveSourceOptions, type SourceClients } from './sourceClients';
 import { fetchYahooChart } from './yahooChart';
 
-const REFERENCE_NAME = '삼성전자';
 const DELISTED_CODE = '005390';
 const HISTORY_DAY_COUNT = 30;
 const NAME_COLUMN_WIDTH = 26;
@@ -28,7 +28,7 @@ function countSnapshots(snapshots: StockSnapshot[]): number {
 function createChecks(clients: SourceClients, now: Date): Record<string, EndpointCheck> {
   const { naverStocks, naverChart, naverPolling, naverFinance, naverSearch, yahoo, krx } = clients;
   const fromDate = addDays(getSeoulDateAndTime(now).date, -HISTORY_DAY_COUNT);
-  const history = { code: REFERENCE_CODE, market: 'KOSPI', fromDate, priority: 'job' } as const;
+  const history = { ...REFERENCE_STOCK, fromDate, priority: 'job' } as const;
   const checkDirectory = async (exchange: Exchange): Promise<number> =>
     countSnapshots((await fetchExchangeDirectory(naverStocks, exchange, now)).entries);
   const checkType = async (code: string, expectedType: string | null): Promise<number> =>
@@ -45,10 +45,11 @@ function createChecks(clients: SourceClients, now: Date): Record<string, Endpoin
     'Naver ETF categories': async () => (await fetchEtfCategories(naverFinance)).size,
     'Naver day chart': async () => (await fetchDayChart(naverChart, history, now)).length,
     'Naver polling': async () =>
-      countSnapshots(await fetchSnapshots(naverPolling, [REFERENCE_CODE], now)),
-    'Naver listed code': () => checkType(REFERENCE_CODE, 'stock'),
+      countSnapshots(await fetchSnapshots(naverPolling, [REFERENCE_STOCK.code], now)),
+    'Naver listed code': () => checkType(REFERENCE_STOCK.code, 'stock'),
     'Naver delisted code': () => checkType(DELISTED_CODE, null),
-    'Naver name lookup': async () => (await fetchSuggestions(naverSearch, REFERENCE_NAME)).length,
+    'Naver name lookup': async () =>
+      (await fetchSuggestions(naverSearch, REFERENCE_STOCK.nameKo)).length,
     'Yahoo chart': async () => (await fetchYahooChart(yahoo, history, now)).length,
     'KRX stock master': async () => (await fetchMasterNames(krx, 'stock')).size,
     'KRX ETF master': async () => (await fetchMasterNames(krx, 'etf')).size,

@@ -4,10 +4,9 @@ import { TRADING_START_TIME } from '../../marketHours';
 import type { SourceClient } from '../http/sourceClient';
 import { orderCandles } from '../orderCandles';
 import type { HistoryRequest } from '../QuoteSource';
+import { REFERENCE_STOCK } from '../referenceStock';
 import { SourceError } from '../SourceError';
 
-/** Samsung Electronics, whose chart has a bar on every trading day. */
-export const REFERENCE_CODE = '005930';
 /** Naver's earlier bars are not adjusted for splits. */
 const FIRST_ADJUSTED_DATE = '1990-03-02';
 const TRADING_DAY_LOOKBACK_DAYS = 90;
@@ -57,14 +56,14 @@ export async function fetchTradingDays(client: SourceClient, now: Date): Promise
   const fromDate = addDays(today, -TRADING_DAY_LOOKBACK_DAYS);
   const candles = await fetchDayChart(
     client,
-    { code: REFERENCE_CODE, fromDate, priority: 'job' },
+    { code: REFERENCE_STOCK.code, fromDate, priority: 'job' },
     now,
   );
   const dates = candles
     .map(({ date }) => date)
     .filter((date) => date < today || time >= TRADING_START_TIME);
   if (dates.length === 0) {
-    throw new SourceError(client.name, 200, `${REFERENCE_CODE} has no bar since ${fromDate}`);
+    throw new SourceError(client.name, 200, `${REFERENCE_STOCK.code} has no bar since ${fromDate}`);
   }
   return dates;
 }

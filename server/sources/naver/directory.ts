@@ -4,7 +4,7 @@ import type { SourceClient } from '../http/sourceClient';
 import type { StockDirectory } from '../QuoteSource';
 import { SourceError } from '../SourceError';
 import { getMarket, type Exchange } from './market';
-import { amountSchema, quoteRowSchema, toSnapshot } from './snapshot';
+import { amountSchema, quoteRowSchema, buildSnapshot } from './snapshot';
 import { fetchStockList } from './stockList';
 
 const rowSchema = quoteRowSchema.extend({
@@ -23,7 +23,7 @@ export async function fetchExchangeDirectory(
   const entries = rows.flatMap((row) => {
     const market = getMarket(exchange, row.stockEndType);
     if (!market || !STOCK_CODE_PATTERN.test(row.itemCode)) return [];
-    return { ...toSnapshot(row, row.marketValueRaw, now), nameKo: row.stockName, market };
+    return { ...buildSnapshot(row, row.marketValueRaw, now), nameKo: row.stockName, market };
   });
   return { entries, isComplete };
 }

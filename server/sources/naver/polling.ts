@@ -1,7 +1,7 @@
 import { z } from 'zod';
 import type { SourceClient } from '../http/sourceClient';
 import type { StockSnapshot } from '../QuoteSource';
-import { amountSchema, numberSchema, quoteRowSchema, toSnapshot } from './snapshot';
+import { amountSchema, numberSchema, quoteRowSchema, buildSnapshot } from './snapshot';
 
 const MAX_CODES_PER_REQUEST = 1000;
 
@@ -24,7 +24,7 @@ export async function fetchSnapshots(
       schemas: { 200: bodySchema },
       priority: 'job',
     });
-    snapshots.push(...datas.map((row) => toSnapshot(row, row.marketValueFullRaw, now)));
+    snapshots.push(...datas.map((row) => buildSnapshot(row, row.marketValueFullRaw, now)));
   }
   return snapshots;
 }

@@ -60,7 +60,7 @@ function getPriceTime(row: QuoteRow, { time }: DateAndTime): string {
   return isBetweenSessions ? REGULAR_END_TIME : time;
 }
 
-function toQuote(row: QuoteRow, now: Date): SourceQuote | null {
+function buildQuote(row: QuoteRow, now: Date): SourceQuote | null {
   if (row.closePriceRaw === null || !row.localTradedAt) return null;
   const updateTime = getSeoulDateAndTime(new Date(row.localTradedAt));
   // Before the open, a row has today's date with the previous close and a change of 0.
@@ -79,11 +79,11 @@ function toQuote(row: QuoteRow, now: Date): SourceQuote | null {
   };
 }
 
-function toStatus({ tradableStatus }: QuoteRow): StockSnapshot['status'] {
+function getStatus({ tradableStatus }: QuoteRow): StockSnapshot['status'] {
   if (!tradableStatus) return null;
   return tradableStatus === 'halt' ? 'halted' : 'tradable';
 }
 
-export function toSnapshot(row: QuoteRow, marketCap: number | null, now: Date): StockSnapshot {
-  return { code: row.itemCode, marketCap, status: toStatus(row), quote: toQuote(row, now) };
+export function buildSnapshot(row: QuoteRow, marketCap: number | null, now: Date): StockSnapshot {
+  return { code: row.itemCode, marketCap, status: getStatus(row), quote: buildQuote(row, now) };
 }
