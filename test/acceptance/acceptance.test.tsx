@@ -107,21 +107,23 @@ test('8. a subscriber opens all four features with no cost and no ad', async () 
   function expectNoCostOrAd() {
     expect(screen.queryAllByRole('button', { name: /개미 10마리|광고|잠금 해제/ })).toEqual([]);
   }
-  async function visitFeature(featureName) {
-    await pressControl(featureName);
+  async function visitScreen(controlName, getContent) {
+    await pressControl(controlName);
+    expect(getContent()).toBeOnTheScreen();
     expectNoCostOrAd();
     await pressControl('뒤로');
   }
   await renderSubscribedApp();
-  await visitFeature(/^개미 지갑/);
+  await visitScreen(/^개미 지갑/, () => screen.getByText('구독 중이에요'));
   await pressControl('삼성전자 관심종목에 추가');
   await pressTab('관심종목');
   expectNoCostOrAd();
-  await visitFeature('AI 분석');
+  await visitScreen('AI 분석', () => screen.getByRole('heading', { name: 'AI 분석' }));
   await pressControl(/^삼성전자, /);
   expectNoCostOrAd();
-  for (const featureName of ['전체 화면 지표', '3D 분석', '신호 기록'])
-    await visitFeature(featureName);
+  await visitScreen('전체 화면 지표', () => screen.getByTestId('chart-area'));
+  await visitScreen('3D 분석', () => screen.getByText(LAYERS_SCREEN_TITLE));
+  await visitScreen('신호 기록', () => screen.getByText('삼성전자 · 신호 기록'));
 });
 
 test('9. a favourite that enters Fear sends one notification that day', async () => {

@@ -38,6 +38,11 @@ test('the ad button is disabled after ten rewards', async () => {
   expect(screen.getByRole('button', { name: WATCH_AD })).toBeDisabled();
 });
 
+test('without a subscription, Detail shows a labelled ad', async () => {
+  await renderApp('/stock/005930');
+  expect(screen.getByRole('button', { name: /^광고, / })).toBeOnTheScreen();
+});
+
 test('a failed ad says so', async () => {
   const { services } = await renderApp('/wallet');
   services.ads.outcome = 'failed';
