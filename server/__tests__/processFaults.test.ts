@@ -11,7 +11,11 @@ const server = setUpTestServer();
 
 describe('a server process', () => {
   const serverProcesses = [];
-  afterEach(() => Promise.all(serverProcesses.splice(0).map((process) => process.stop('SIGKILL'))));
+  afterEach(async () => {
+    await Promise.all(serverProcesses.splice(0).map((process) => process.stop('SIGKILL')));
+    // A killed process holds its locks until PostgreSQL has noticed the closed connections.
+    await waitUntil(async () => (await queryConnections('pid')) === 0);
+  });
 
   async function startProcess() {
     const databaseUrl = new URL(server.database.url);
@@ -36,8 +40,6 @@ describe('a server process', () => {
   }
 
   const dropConnections = () => queryConnections('pg_terminate_backend(pid)');
-  const waitUntilIngested = (client) =>
-    waitUntil(async () => (await client.get('/health')).body.outdatedSeriesCount === 0);
 
   describe('that is replacing a series', () => {
     let stock;
@@ -80,7 +82,7 @@ describe('a server process', () => {
 
       server.upstream.requests.length = 0;
       server.clock.advanceTime(MINUTE_MS);
-      await waitUntilIngested((await startProcess()).client);
+      await (await startProcess()).client.waitUntilIngested();
 
       expect(await listStoredCandles()).toEqual(stock.candles);
       expect(new Set(server.upstream.requests.map(({ target }) => target))).toEqual(

@@ -5,6 +5,7 @@ import {
   stockListSchema,
   type SeriesCursor,
 } from '@/src/api/wire';
+import { waitUntil } from './waitUntil';
 
 /** Calls the API on a loopback port and validates its bodies as the app does. */
 export class TestClient {
@@ -41,5 +42,9 @@ export class TestClient {
 
   async getDailyColumns(code: string) {
     return (await this.getSeries(code)).candles.D;
+  }
+
+  waitUntilIngested() {
+    return waitUntil(async () => (await this.get('/health')).body.outdatedSeriesCount === 0);
   }
 }

@@ -82,6 +82,7 @@ test('sends an increment after the end date moves forward', async () => {
   const { cursor } = await (await restartDevServer(dataDirectory, DATES[1])).getSeries('000010');
 
   const client = await restartDevServer(dataDirectory);
+  await client.waitUntilIngested();
 
   expect(await client.getSeries('000010', cursor)).toMatchObject({
     stock: { quote: { date: DATES[2] } },

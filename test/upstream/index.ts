@@ -1,3 +1,3 @@
 export { FAULTS } from './faults';
 export type { UpstreamStock } from './market';
-export { startUpstream, type Upstream } from './startUpstream';
+export { SHORT_TIMEOUT_POLICY, startUpstream, type Upstream } from './startUpstream';

@@ -12,8 +12,9 @@ import { YAHOO_ROUTE } from './yahooRoute';
 
 const ROUTES = { ...NAVER_ROUTES, yahooChart: YAHOO_ROUTE, krxMaster: KRX_ROUTE };
 
-/** The timeout leaves a slow machine time to answer; the `disconnect` fault fails without delay. */
-const FAST_POLICY = { requestIntervalMs: 1, retryDelayMs: 1, timeoutMs: 3000 };
+const FAST_POLICY = { requestIntervalMs: 1, retryDelayMs: 1 };
+/** For tests of the `timeout` fault only: on a slow machine it can repeat an answered request. */
+export const SHORT_TIMEOUT_POLICY = { ...FAST_POLICY, timeoutMs: 3000 };
 
 export type RouteName = keyof typeof ROUTES;
 
@@ -32,7 +33,7 @@ interface FaultScope {
 
 export interface Upstream {
   endpoints: SourceEndpoints;
-  /** Short rates, retry delays and timeouts. Cooldowns keep their length and follow the `Clock`. */
+  /** Short request intervals and retry delays. Cooldowns keep their length and follow the `Clock`. */
   policies: PolicyOverrides;
   market: UpstreamMarket;
   /** Every request so far, in arrival order. */

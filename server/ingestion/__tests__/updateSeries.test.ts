@@ -10,7 +10,7 @@ import {
   TUESDAY,
   WEDNESDAY,
 } from '@/test/server/testMarket';
-import { FAULTS } from '@/test/upstream';
+import { FAULTS, SHORT_TIMEOUT_POLICY } from '@/test/upstream';
 import { runTransaction } from '../../database/pool';
 import { listCandles, saveSeries } from '../../repositories/series';
 
@@ -86,6 +86,8 @@ describe('with a stored series', () => {
   });
 
   test('keeps the candles of a code that times out, and goes on to the next', async () => {
+    server.upstream.policies.naver = SHORT_TIMEOUT_POLICY;
+    server.context = server.createContext();
     failPrimary('timeout');
     await server.ingestAt(MONDAY, '21:00');
 

@@ -1,5 +1,5 @@
 import { DAY_MS, MINUTE_MS } from '@/src/domain';
-import { FAULTS } from '@/test/upstream';
+import { FAULTS, SHORT_TIMEOUT_POLICY } from '@/test/upstream';
 import { createLiveQuoteSource } from '..';
 import { buildHistoryRequest, CANDLES, setUpSourceFixture } from './sourceFixture';
 
@@ -66,13 +66,15 @@ describe('retries', () => {
   });
 
   test('recover from a timeout', async () => {
+    const policies = { naver: SHORT_TIMEOUT_POLICY };
+    const source = createLiveQuoteSource({ ...fixture.options, policies });
     fixture.upstream.injectFault('dayChart', 'timeout', { count: 1 });
-    expect(await callRoute('dayChart')).toEqual(CANDLES);
+    expect(await callRoute('dayChart', source)).toEqual(CANDLES);
   });
 });
 
 test('a code that times out gets no candles of another code and stops no later request', async () => {
-  const naver = { ...fixture.upstream.policies.naver, retryCount: 0 };
+  const naver = { ...SHORT_TIMEOUT_POLICY, retryCount: 0 };
   const source = createLiveQuoteSource({ ...fixture.options, policies: { naver } });
   fixture.upstream.injectFault('dayChart', 'timeout', { target: '100000' });
   expect(await callRoute('dayChart', source)).toEqual(CANDLES);
