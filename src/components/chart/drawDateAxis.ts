@@ -1,5 +1,5 @@
 import { DAY_MS, type Candle, type Language, type Timeframe } from '@/src/domain';
-import { formatMonthDay, formatYearMonth } from '@/src/i18n';
+import { formatDate, formatMonthDay, formatYearMonth } from '@/src/i18n';
 import { estimateTextWidth, type TextShape } from './shapes';
 import type { TimeScale } from './viewport';
 
@@ -13,28 +13,38 @@ interface TickInterval {
   /** The space that a label needs, in ems. */
   labelWidth: number;
   getPeriodIndex(date: string): number;
-  formatLabel(date: string, language: Language): string;
+  formatWithYear(date: string, language: Language): string;
+  formatWithoutYear(date: string, language: Language): string;
+}
+
+function formatYear(date: string): string {
+  return date.slice(0, 4);
+}
+
+function formatMonth(date: string, language: Language): string {
+  return formatYearMonth(date, language).replace(/ ?\d{4}[년年]? ?/, '');
 }
 
 function createWeekInterval(weekCount: number): TickInterval {
   const dayCount = 7 * weekCount;
   return {
     dayCount,
-    labelWidth: 5.5,
+    labelWidth: 6,
     getPeriodIndex: (date) =>
       Math.floor((Date.parse(date) - FIRST_MONDAY_MS) / (dayCount * DAY_MS)),
-    formatLabel: formatMonthDay,
+    formatWithYear: formatDate,
+    formatWithoutYear: formatMonthDay,
   };
 }
 
 function createMonthInterval(monthCount: number): TickInterval {
-  const isYearly = monthCount >= 12;
   return {
     dayCount: DAYS_PER_MONTH * monthCount,
-    labelWidth: isYearly ? 3.5 : 6,
+    labelWidth: 4.2,
     getPeriodIndex: (date) =>
       Math.floor((12 * Number(date.slice(0, 4)) + Number(date.slice(5, 7)) - 1) / monthCount),
-    formatLabel: isYearly ? (date) => date.slice(0, 4) : formatYearMonth,
+    formatWithYear: monthCount < 12 ? formatYearMonth : formatYear,
+    formatWithoutYear: formatMonth,
   };
 }
 
@@ -50,7 +60,10 @@ export interface DateAxisLayout {
   fontSize: number;
 }
 
-/** Labels calendar boundaries, so that a label stays with its candle during a pan. */
+/**
+ * Labels calendar boundaries, so that a label stays with its candle during a pan. Only the first
+ * label of each year includes the year.
+ */
 export function drawDateAxis(
   { candles, timeframe, scale, fontSize }: DateAxisLayout,
   language: Language,
@@ -63,18 +76,24 @@ export function drawDateAxis(
 
   const labels: TextShape[] = [];
   let occupiedX = 0;
+  let labeledYear = '';
   let previousPeriodIndex: number | undefined;
   for (let index = scale.firstIndex; index <= scale.lastCandleIndex; index++) {
     const { date } = candles[index];
     const periodIndex = interval.getPeriodIndex(date);
-    if (periodIndex === previousPeriodIndex) continue;
+    const isPeriodStart = periodIndex !== previousPeriodIndex;
     previousPeriodIndex = periodIndex;
-    const text = interval.formatLabel(date, language);
-    const x = scale.getX(index);
+    // The oldest candle keeps its label at the left edge.
+    if (!isPeriodStart || (index > 0 && scale.getX(index) < 2 * fontSize)) continue;
+
+    const formatLabel =
+      formatYear(date) === labeledYear ? interval.formatWithoutYear : interval.formatWithYear;
+    const text = formatLabel(date, language);
     const halfWidth = estimateTextWidth(text, fontSize) / 2;
-    // Holidays and trading halts shorten a period.
+    const x = Math.max(halfWidth, scale.getX(index));
     if (x - halfWidth < occupiedX) continue;
     occupiedX = x + halfWidth;
+    labeledYear = formatYear(date);
     labels.push({ text, x, y: fontSize, anchor: 'middle' });
   }
   return labels;

@@ -3,6 +3,7 @@ import type { ColorName } from '@/src/theme';
 import type { Frame, Series, ValueReader } from './series';
 import {
   buildCapsulePath,
+  clampNumber,
   estimateTextWidth,
   roundCoordinate,
   type Shape,
@@ -11,6 +12,9 @@ import {
 import type { TimeScale } from './viewport';
 
 const AXIS_LABEL_X = 8;
+/** In ems. */
+const HIGHLIGHT_RADIUS = 0.75;
+const MAX_PADDING = 16;
 
 export interface ValueAxis {
   formatValue(value: number): string;
@@ -18,7 +22,7 @@ export interface ValueAxis {
   tickValues?: number[];
   /** The smallest difference that `formatValue` shows. The default is 1. */
   precision?: number;
-  /** The value that the axis highlights at the last visible candle. */
+  /** The value that the axis highlights: at the crosshair, or else at the last visible candle. */
   highlight?: { getValue: ValueReader; color: ColorName };
 }
 
@@ -31,6 +35,8 @@ export interface PaneLayout {
   scale: TimeScale;
   height: number;
   fontSize: number;
+  /** The candle under the crosshair. */
+  crosshairIndex?: number | null;
 }
 
 /** The axis has coordinates of its own, and stands to the right of the plot. */
@@ -64,12 +70,21 @@ function listRoundValues(extremes: number[], tickCount: number, precision = 1): 
   return ticks(min, max, Math.min(tickCount, (max - min) / precision));
 }
 
-function createAxisLabel(value: number, axis: ValueAxis, { getY }: Frame): TextShape {
-  return { text: axis.formatValue(value), x: AXIS_LABEL_X, y: getY(value) };
+function createAxisLabel(
+  value: number,
+  axis: ValueAxis,
+  { getY, height, fontSize }: Frame,
+): TextShape {
+  const margin = HIGHLIGHT_RADIUS * fontSize;
+  return {
+    text: axis.formatValue(value),
+    x: AXIS_LABEL_X,
+    y: clampNumber(getY(value), margin, height - margin),
+  };
 }
 
 function drawHighlight(label: TextShape, fill: ColorName | undefined, fontSize: number): Shape[] {
-  const radius = 0.75 * fontSize;
+  const radius = HIGHLIGHT_RADIUS * fontSize;
   const length = Math.max(0, getAxisWidth(label.text, fontSize) - 2 * radius - 2);
   return [
     { path: buildCapsulePath({ x: radius + 1, y: label.y }, radius, length), fill },
@@ -80,34 +95,41 @@ function drawHighlight(label: TextShape, fill: ColorName | undefined, fontSize: 
 /** Draws the visible range of `series`, with a y-range that fits it. */
 export function drawPane(
   { series, axis }: PaneContent,
-  { scale, height, fontSize }: PaneLayout,
+  { scale, height, fontSize, crosshairIndex = null }: PaneLayout,
 ): PaneDrawing {
   const extremes = series.flatMap(({ listExtremes }) => listExtremes?.(scale) ?? []);
-  const padding = Math.min(height / 2, Math.max(0.75 * fontSize, Math.min(16, height / 10)));
+  const padding = Math.min(MAX_PADDING, height / 10);
   const frame = {
     ...scale,
     height,
     fontSize,
     getY: createValueScale(extremes, padding, height - padding),
   };
+  const buildLevelPath = (value: number): string => `M0 ${frame.getY(value)}H${scale.plotWidth}`;
   const isApart = (first: TextShape, second: TextShape): boolean =>
-    Math.abs(first.y - second.y) >= 1.25 * fontSize;
+    Math.abs(first.y - second.y) >= 1.35 * fontSize;
 
-  const tickCount = Math.max(2, height / (4 * fontSize));
+  const tickCount = Math.max(2, height / (3.5 * fontSize));
   const tickLabels: TextShape[] = [];
+  let gridPath = '';
   for (const value of axis.tickValues ?? listRoundValues(extremes, tickCount, axis.precision)) {
     const label = createAxisLabel(value, axis, frame);
-    if (tickLabels.every((other) => isApart(label, other))) tickLabels.push(label);
+    if (!tickLabels.every((other) => isApart(label, other))) continue;
+    tickLabels.push(label);
+    gridPath += buildLevelPath(value);
   }
-  const gridPath = tickLabels.map(({ y }) => `M0 ${y}H${scale.plotWidth}`).join('');
   const plotShapes: Shape[] = [
     { path: axis.tickValues ? '' : gridPath, stroke: 'hairline', opacity: 0.7 },
     ...series.flatMap(({ drawShapes }) => drawShapes(frame)),
   ];
 
-  const highlightedValue = axis.highlight?.getValue(scale.lastCandleIndex) ?? null;
+  const highlightedValue =
+    axis.highlight?.getValue(crosshairIndex ?? scale.lastCandleIndex) ?? null;
   if (highlightedValue === null) return { plotShapes, axisShapes: tickLabels };
   const highlightLabel = createAxisLabel(highlightedValue, axis, frame);
+  if (crosshairIndex !== null) {
+    plotShapes.push({ path: buildLevelPath(highlightedValue), stroke: 'secondaryText' });
+  }
   const axisShapes = [
     ...tickLabels.filter((label) => isApart(label, highlightLabel)),
     ...drawHighlight(highlightLabel, axis.highlight?.color, fontSize),

@@ -18,14 +18,10 @@ export interface ViewportBounds {
   plotWidth: number;
 }
 
-/** Both indexes are inclusive. The range is empty if `lastIndex` is below `firstIndex`. */
-export interface IndexRange {
+export interface TimeScale {
+  /** The inclusive range of the slots that are at least partly visible, including future ones. */
   firstIndex: number;
   lastIndex: number;
-}
-
-/** The range covers every slot that is at least partly visible, including future ones. */
-export interface TimeScale extends IndexRange {
   /** The last candle whose center is visible; -1 without candles. */
   lastCandleIndex: number;
   plotWidth: number;

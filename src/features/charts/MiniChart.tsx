@@ -5,10 +5,16 @@ import { ChartPane, DateAxis, useChartFontSize, useLayoutSize } from '@/src/comp
 import { createLatestViewport, createTimeScale } from '@/src/components/chart/viewport';
 import type { Candle, IndicatorId, Timeframe } from '@/src/domain';
 import { useTranslator } from '@/src/i18n';
-import { buildChartModel, computeAxisWidth, formatLegendValue } from './chartModel';
+import { buildChartModel, computeAxisWidth, formatLegendValue, type PaneModel } from './chartModel';
 import { LegendEntry } from './LegendEntry';
 
-const PANES_HEIGHT = 220;
+const PANE_HEIGHTS = { single: 220, priceWithOverlay: 170, price: 110, indicator: 130 };
+
+function getPaneHeight({ id, series }: PaneModel, paneCount: number): number {
+  if (paneCount === 1) return PANE_HEIGHTS.single;
+  if (id !== 'price') return PANE_HEIGHTS.indicator;
+  return series.length > 1 ? PANE_HEIGHTS.priceWithOverlay : PANE_HEIGHTS.price;
+}
 
 interface MiniChartProps {
   indicatorId: IndicatorId;
@@ -56,7 +62,7 @@ export function MiniChart({ indicatorId, timeframe, candles }: MiniChartProps): 
     >
       {panes.map((pane) => (
         <View key={pane.id} borderBottomWidth={1} borderColor="hairline">
-          <ChartPane content={pane} height={PANES_HEIGHT / panes.length} {...layout} />
+          <ChartPane content={pane} height={getPaneHeight(pane, panes.length)} {...layout} />
         </View>
       ))}
       <DateAxis candles={candles} timeframe={timeframe} {...layout} />

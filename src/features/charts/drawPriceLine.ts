@@ -12,7 +12,7 @@ import { formatDate, formatPrice, type Translator } from '@/src/i18n';
 import { getChangeColor } from '@/src/theme/colors';
 
 const DAYS_PER_YEAR = 365;
-const DOT_RADIUS = 3;
+const DOT_RADIUS = 3.5;
 
 interface PriceLineLayout {
   width: number;
@@ -31,7 +31,6 @@ export function drawPriceLine(
   const startDate = addDays(lastCandle.date, -DAYS_PER_YEAR);
   const candles = dailyCandles.filter(({ date }) => date >= startDate);
   const closes = candles.map(({ close }) => close);
-  const color = getChangeColor(lastCandle.close - closes[0]);
 
   const axisY = height - 2 * fontSize;
   const getY = createValueScale(closes, 2 * fontSize, axisY - 2.25 * fontSize);
@@ -44,7 +43,9 @@ export function drawPriceLine(
   function drawExtreme(kind: 'highest' | 'lowest', index: number): Shape[] {
     const { x, y } = points[index];
     const text = translate(`chart.${kind}`, { price: formatPrice(closes[index], language) });
-    const labelY = y + (kind === 'highest' ? -1.2 : 1.2) * fontSize;
+    const direction = kind === 'highest' ? 1 : -1;
+    const color = getChangeColor(direction);
+    const labelY = y - 1.2 * direction * fontSize;
     return [
       { path: buildCapsulePath({ x, y }, DOT_RADIUS), fill: color },
       centerLabel({ text, x, y: labelY, color, isBold: true }, width, fontSize),
@@ -53,7 +54,7 @@ export function drawPriceLine(
 
   return [
     { path: `M0 ${axisY}H${width}`, stroke: 'hairline' },
-    { path: buildPolylinePath(points), stroke: color, strokeWidth: 2 },
+    { path: buildPolylinePath(points), stroke: 'secondaryText', strokeWidth: 1.75 },
     { text: formatDate(candles[0].date, language), x: 0, y: axisY + fontSize },
     { text: formatDate(lastCandle.date, language), x: width, y: axisY + fontSize, anchor: 'end' },
     ...drawExtreme('highest', maxIndex(closes)),
