@@ -1,0 +1,1 @@
+export { FullScreenChartScreen } from './FullScreenChartScreen';
