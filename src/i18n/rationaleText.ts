@@ -1,6 +1,6 @@
 import type { IndicatorVote } from '@/src/domain';
 import { formatNumber, formatPrice, formatSignedNumber } from './numberFormats';
-import type { Translator } from './translator';
+import type { MessageKey, Translator } from './translator';
 
 export interface Rationale {
   /** What happened, in everyday words: `최근 많이 내렸어요`. */
@@ -49,6 +49,8 @@ function formatFigure(indicatorVote: IndicatorVote, translator: Translator): str
       return translate(vote < 0 ? 'figure.belowCloud' : 'figure.aboveCloud');
     case 'supertrend':
       if (vote === 0) return translate('figure.noSupertrendFlip');
+      // After a collapse, 3 ATR can exceed the price and put the lower band below zero.
+      if (vote > 0 && value < 1) return translate('figure.aboveSupertrendWithoutPrice');
       return translate(vote < 0 ? 'figure.belowSupertrend' : 'figure.aboveSupertrend', {
         price: formatPrice(value, language),
       });
@@ -64,14 +66,22 @@ function formatFigure(indicatorVote: IndicatorVote, translator: Translator): str
   }
 }
 
+function getMeaningKey({ indicatorId, vote, rationaleKey, params }: IndicatorVote): MessageKey {
+  // RSI ignores the size of the moves: a money-market ETF has an RSI of 100.
+  const isLowVolatilityRsi = indicatorId === 'rsi' && vote !== 0 && 'meanChangePct' in params;
+  return isLowVolatilityRsi
+    ? `rationale.lowVolatilityRsi.${vote < 0 ? 'fear' : 'greed'}`
+    : `rationale.${rationaleKey}`;
+}
+
 export function describeVote(vote: IndicatorVote, translator: Translator): Rationale {
   const { translate } = translator;
   const figure =
     vote.rationaleKey === 'lowVolatility'
-      ? translate('figure.lowVolatility')
+      ? translate('figure.lowVolatility', { value: formatNumber(vote.params.meanChangePct, 2) })
       : formatFigure(vote, translator);
   return {
-    meaning: translate(`rationale.${vote.rationaleKey}`, {
+    meaning: translate(getMeaningKey(vote), {
       period: translate(`timeframe.sentenceOpening.${vote.timeframe}`),
     }),
     evidence: translate(`timeframe.evidence.${vote.timeframe}`, { figure }),

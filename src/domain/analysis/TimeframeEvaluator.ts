@@ -2,8 +2,8 @@ import type { Candle, Timeframe } from '../candles/candle';
 import { CandleSeries } from '../indicators/CandleSeries';
 import { INDICATOR_CLASSES } from '../indicators/createIndicator';
 import type { Indicator } from '../indicators/Indicator';
-import { INDICATOR_IDS, type IndicatorId, type IndicatorVote } from './analysis';
-import { getSuppressedIds } from './lowVolatility';
+import { INDICATOR_IDS, type IndicatorVote } from './analysis';
+import { detectLowVolatility, SUPPRESSED_IDS, type LowVolatility } from './lowVolatility';
 import { getVoteDirection } from './votes';
 
 const MIN_VOTE_COUNT = 3;
@@ -21,7 +21,7 @@ export class TimeframeEvaluator {
   private readonly series: CandleSeries;
   private readonly indicators: Indicator[];
   private readonly indicatorsWithColumns: Indicator[];
-  private suppressedIds: ReadonlySet<IndicatorId> | null = null;
+  private lowVolatility: LowVolatility | null = null;
   private lastIndex = -1;
   /** The indicators that have enough candles for a vote. */
   private availableIndicators: Indicator[] = [];
@@ -42,7 +42,7 @@ export class TimeframeEvaluator {
     }
     const isAppended = series.candles.length - 1 > this.lastIndex;
     this.lastIndex = series.candles.length - 1;
-    this.suppressedIds = getSuppressedIds(series.closes);
+    this.lowVolatility = detectLowVolatility(series.closes);
     if (isAppended && this.availableIndicators.length < indicators.length) {
       this.availableIndicators = indicators.filter((indicator) =>
         indicator.hasVote(this.lastIndex),
@@ -52,29 +52,32 @@ export class TimeframeEvaluator {
 
   /** Returns the score of `computeResult` without allocating its votes. */
   computeScore(): number | null {
-    const { availableIndicators, suppressedIds, lastIndex } = this;
+    const { availableIndicators, lowVolatility, lastIndex } = this;
     let voteSum = 0;
     for (let index = 0; index < availableIndicators.length; index++) {
       const indicator = availableIndicators[index];
-      if (!suppressedIds?.has(indicator.id)) voteSum += indicator.computeVote(lastIndex);
+      if (lowVolatility && SUPPRESSED_IDS.has(indicator.id)) continue;
+      voteSum += indicator.computeVote(lastIndex);
     }
     return this.computeMeanVote(voteSum);
   }
 
   /** Returns the available votes and their mean, which is null with fewer than 3. */
   computeResult(code: string, timeframe: Timeframe): TimeframeResult {
+    const { availableIndicators, lowVolatility, lastIndex } = this;
     let voteSum = 0;
-    const votes = this.availableIndicators.map((indicator) => {
+    const votes = availableIndicators.map((indicator) => {
       const { id } = indicator;
-      const { vote, value } = indicator.computeReading(this.lastIndex);
-      const isSuppressed = this.suppressedIds?.has(id);
+      const { vote, value } = indicator.computeReading(lastIndex);
+      const params = indicator.getParams(lastIndex);
+      const isSuppressed = lowVolatility && SUPPRESSED_IDS.has(id);
       const indicatorVote: IndicatorVote = {
         code,
         timeframe,
         indicatorId: id,
         vote: isSuppressed ? 0 : vote,
         rationaleKey: isSuppressed ? 'lowVolatility' : `${id}.${getVoteDirection(vote)}`,
-        params: indicator.getParams(this.lastIndex),
+        params: lowVolatility ? { ...params, ...lowVolatility } : params,
       };
       if (value !== null) indicatorVote.value = value;
       voteSum += indicatorVote.vote;

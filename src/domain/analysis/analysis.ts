@@ -44,7 +44,7 @@ export interface IndicatorVote {
   vote: Vote;
   value?: number;
   rationaleKey: RationaleKey;
-  /** Figures other than `value` that the rationale line quotes. */
+  /** Other figures for the rationale line. `meanChangePct` is present only under low volatility. */
   params: Record<string, number>;
 }
 

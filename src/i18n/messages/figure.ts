@@ -2,7 +2,7 @@ import { defineMessages } from '../defineMessages';
 
 export const figure = defineMessages({
   ko: {
-    lowVolatility: '평균 변동 0.3% 미만',
+    lowVolatility: '평균 변동 %{value}%',
     momentum: '모멘텀 %{value}',
     trendAngle: '추세 각도 %{value}°',
     rsi: 'RSI %{value}',
@@ -25,6 +25,7 @@ export const figure = defineMessages({
     aboveCloud: '일목균형표 구름대 위',
     belowSupertrend: '슈퍼트렌드 %{price} 아래',
     aboveSupertrend: '슈퍼트렌드 %{price} 위',
+    aboveSupertrendWithoutPrice: '슈퍼트렌드 위',
     noSupertrendFlip: '슈퍼트렌드 전환 없음',
     bearishDivergence: '하락 다이버전스, %{age}',
     bullishDivergence: '상승 다이버전스, %{age}',
@@ -34,7 +35,7 @@ export const figure = defineMessages({
     stochasticHeatmap: '스토캐스틱 %{value}',
   },
   en: {
-    lowVolatility: 'average move under 0.3%',
+    lowVolatility: 'average move %{value}%',
     momentum: 'momentum %{value}',
     trendAngle: 'trend angle %{value}°',
     rsi: 'RSI %{value}',
@@ -57,6 +58,7 @@ export const figure = defineMessages({
     aboveCloud: 'above the Ichimoku cloud',
     belowSupertrend: 'below Supertrend at %{price}',
     aboveSupertrend: 'above Supertrend at %{price}',
+    aboveSupertrendWithoutPrice: 'above Supertrend',
     noSupertrendFlip: 'no Supertrend flip',
     bearishDivergence: 'bearish divergence, %{age}',
     bullishDivergence: 'bullish divergence, %{age}',
@@ -66,7 +68,7 @@ export const figure = defineMessages({
     stochasticHeatmap: 'stochastic %{value}',
   },
   ja: {
-    lowVolatility: '平均変動0.3%未満',
+    lowVolatility: '平均変動 %{value}%',
     momentum: 'モメンタム %{value}',
     trendAngle: 'トレンド角度 %{value}°',
     rsi: 'RSI %{value}',
@@ -85,6 +87,7 @@ export const figure = defineMessages({
     aboveCloud: '一目均衡表の雲の上',
     belowSupertrend: 'スーパートレンド%{price}の下',
     aboveSupertrend: 'スーパートレンド%{price}の上',
+    aboveSupertrendWithoutPrice: 'スーパートレンドの上',
     noSupertrendFlip: 'スーパートレンド転換なし',
     bearishDivergence: '弱気ダイバージェンス、%{age}',
     bullishDivergence: '強気ダイバージェンス、%{age}',
@@ -94,7 +97,7 @@ export const figure = defineMessages({
     stochasticHeatmap: 'ストキャスティクス %{value}',
   },
   zh: {
-    lowVolatility: '平均波动低于0.3%',
+    lowVolatility: '平均波动 %{value}%',
     momentum: '动量 %{value}',
     trendAngle: '趋势角度 %{value}°',
     rsi: 'RSI %{value}',
@@ -113,6 +116,7 @@ export const figure = defineMessages({
     aboveCloud: '位于云带上方',
     belowSupertrend: '低于超级趋势线%{price}',
     aboveSupertrend: '高于超级趋势线%{price}',
+    aboveSupertrendWithoutPrice: '高于超级趋势线',
     noSupertrendFlip: '超级趋势未翻转',
     bearishDivergence: '顶背离，%{age}',
     bullishDivergence: '底背离，%{age}',

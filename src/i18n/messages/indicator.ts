@@ -69,7 +69,7 @@ export const indicator = defineMessages({
       supertrend: 'Trails the price with a line, and counts a move across it as a change of trend.',
       divergence: 'Looks for moments when the price and the strength behind it disagree.',
       volume: 'Compares how much traded while the price rose and while it fell.',
-      stochasticHeatmap: 'Colours where the price sits between its high and low, over ten periods.',
+      stochasticHeatmap: 'Colors where the price sits between its high and low, over ten periods.',
     },
   },
   ja: {

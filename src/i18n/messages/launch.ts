@@ -29,7 +29,7 @@ export const launch = defineMessages({
     refreshing: 'Getting the latest prices',
     storageFailedTitle: 'Couldn’t read your saved data',
     renderFailedTitle: 'Couldn’t show this screen',
-    dataIsSafe: 'Your favourites and Ants are safe. Please try again.',
+    dataIsSafe: 'Your Favorites and Ants are safe. Please try again.',
     recordQuarantined: 'Some saved data couldn’t be opened and was set aside.',
     refreshFailure: {
       unreachable: 'Couldn’t refresh prices.',

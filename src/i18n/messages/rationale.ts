@@ -3,14 +3,18 @@ import { defineMessages } from '../defineMessages';
 export const rationale = defineMessages({
   ko: {
     lowVolatility: '%{period} 가격이 거의 움직이지 않아요',
+    lowVolatilityRsi: {
+      fear: '%{period} 움직임은 아주 작지만 내리는 쪽이었어요',
+      greed: '%{period} 움직임은 아주 작지만 오르는 쪽이었어요',
+    },
     momentum: {
       fear: '%{period} 가격이 빠르게 내렸어요',
-      neutral: '%{period} 가격이 크게 달라지지 않았어요',
+      neutral: '%{period} 가격 변화가 평소 출렁이는 폭보다 작아요',
       greed: '%{period} 가격이 빠르게 올랐어요',
     },
     trendAngle: {
       fear: '%{period} 가격 흐름이 내리막이에요',
-      neutral: '%{period} 가격 흐름이 평평한 편이에요',
+      neutral: '%{period} 뚜렷한 오르막도 내리막도 아니에요',
       greed: '%{period} 가격 흐름이 오르막이에요',
     },
     rsi: {
@@ -25,12 +29,12 @@ export const rationale = defineMessages({
     },
     bollinger: {
       fear: '%{period} 가격이 평소보다 눈에 띄게 낮아요',
-      neutral: '%{period} 가격이 평소 수준이에요',
+      neutral: '%{period} 가격이 평소 오가는 범위 안에 있어요',
       greed: '%{period} 가격이 평소보다 눈에 띄게 높아요',
     },
     movingAverages: {
       fear: '%{period} 가격이 그동안의 평균을 밑돌아요',
-      neutral: '%{period} 가격이 여러 평균 사이에 있어요',
+      neutral: '%{period} 가격이 평균의 위나 아래로 치우치지 않았어요',
       greed: '%{period} 가격이 그동안의 평균을 웃돌아요',
     },
     movingAverageCross: {
@@ -39,9 +43,9 @@ export const rationale = defineMessages({
       greed: '%{period} 평균 가격의 흐름이 위로 돌아섰어요',
     },
     sma200: {
-      fear: '%{period} 가격이 오랜 평균 아래로 내려왔어요',
+      fear: '%{period} 가격이 오랜 평균 아래로 내려와 있어요',
       neutral: '%{period} 가격이 오랜 평균을 넘나들지 않았어요',
-      greed: '%{period} 가격이 오랜 평균 위로 올라섰어요',
+      greed: '%{period} 가격이 오랜 평균 위로 올라와 있어요',
     },
     volumeProfile: {
       fear: '%{period} 지금보다 비싸게 거래된 물량이 많아요',
@@ -76,14 +80,18 @@ export const rationale = defineMessages({
   },
   en: {
     lowVolatility: '%{period} the price barely moves',
+    lowVolatilityRsi: {
+      fear: '%{period} the moves have been tiny, but mainly down',
+      greed: '%{period} the moves have been tiny, but mainly up',
+    },
     momentum: {
       fear: '%{period} the price has fallen quickly',
-      neutral: '%{period} the price has changed little',
+      neutral: '%{period} the price has changed by less than its usual swing',
       greed: '%{period} the price has risen quickly',
     },
     trendAngle: {
       fear: '%{period} the price is sloping downhill',
-      neutral: '%{period} the price is fairly level',
+      neutral: '%{period} the price has no clear slope up or down',
       greed: '%{period} the price is sloping uphill',
     },
     rsi: {
@@ -98,12 +106,12 @@ export const rationale = defineMessages({
     },
     bollinger: {
       fear: '%{period} the price is clearly lower than usual',
-      neutral: '%{period} the price is about usual',
+      neutral: '%{period} the price is within its usual range',
       greed: '%{period} the price is clearly higher than usual',
     },
     movingAverages: {
       fear: '%{period} the price is under its past averages',
-      neutral: '%{period} the price is among its past averages',
+      neutral: '%{period} the price is not clearly over or under its past averages',
       greed: '%{period} the price is over its past averages',
     },
     movingAverageCross: {
@@ -112,14 +120,14 @@ export const rationale = defineMessages({
       greed: '%{period} the average price has turned up',
     },
     sma200: {
-      fear: '%{period} the price has dropped below its long average',
+      fear: '%{period} the price is below a long average it was once above',
       neutral: '%{period} the price has not crossed its long average',
-      greed: '%{period} the price has climbed above its long average',
+      greed: '%{period} the price is above a long average it was once below',
     },
     volumeProfile: {
-      fear: '%{period} most shares traded above today’s price',
-      neutral: '%{period} shares traded evenly around today’s price',
-      greed: '%{period} most shares traded below today’s price',
+      fear: '%{period} most shares traded above the latest price',
+      neutral: '%{period} shares traded evenly around the latest price',
+      greed: '%{period} most shares traded below the latest price',
     },
     ichimoku: {
       fear: '%{period} the price is below where it used to sit',
@@ -149,14 +157,18 @@ export const rationale = defineMessages({
   },
   ja: {
     lowVolatility: '%{period}価格がほとんど動いていません',
+    lowVolatilityRsi: {
+      fear: '%{period}値動きはごく小さいものの、下げ寄りでした',
+      greed: '%{period}値動きはごく小さいものの、上げ寄りでした',
+    },
     momentum: {
       fear: '%{period}価格が速いペースで下がりました',
-      neutral: '%{period}価格はあまり変わっていません',
+      neutral: '%{period}価格の変化は普段の値幅より小さめです',
       greed: '%{period}価格が速いペースで上がりました',
     },
     trendAngle: {
       fear: '%{period}値動きは下り坂です',
-      neutral: '%{period}値動きはほぼ横ばいです',
+      neutral: '%{period}はっきりした上り坂でも下り坂でもありません',
       greed: '%{period}値動きは上り坂です',
     },
     rsi: {
@@ -171,12 +183,12 @@ export const rationale = defineMessages({
     },
     bollinger: {
       fear: '%{period}価格が普段よりはっきり低めです',
-      neutral: '%{period}価格は普段どおりの水準です',
+      neutral: '%{period}価格は普段の値動きの範囲内です',
       greed: '%{period}価格が普段よりはっきり高めです',
     },
     movingAverages: {
       fear: '%{period}価格がこれまでの平均を下回っています',
-      neutral: '%{period}価格は複数の平均の間にあります',
+      neutral: '%{period}価格は平均の上にも下にも偏っていません',
       greed: '%{period}価格がこれまでの平均を上回っています',
     },
     movingAverageCross: {
@@ -185,9 +197,9 @@ export const rationale = defineMessages({
       greed: '%{period}平均価格の流れが上向きに変わりました',
     },
     sma200: {
-      fear: '%{period}価格が長い間の平均を割り込みました',
+      fear: '%{period}価格が長い間の平均を割り込んだ状態です',
       neutral: '%{period}価格は長い間の平均をまたいでいません',
-      greed: '%{period}価格が長い間の平均を上抜けました',
+      greed: '%{period}価格が長い間の平均を上抜けた状態です',
     },
     volumeProfile: {
       fear: '%{period}今より高い価格での取引が多くありました',
@@ -222,14 +234,18 @@ export const rationale = defineMessages({
   },
   zh: {
     lowVolatility: '%{period}价格几乎不动',
+    lowVolatilityRsi: {
+      fear: '%{period}波动很小，但以下跌为主',
+      greed: '%{period}波动很小，但以上涨为主',
+    },
     momentum: {
       fear: '%{period}价格跌得较快',
-      neutral: '%{period}价格变化不大',
+      neutral: '%{period}价格变化小于平时的波动幅度',
       greed: '%{period}价格涨得较快',
     },
     trendAngle: {
       fear: '%{period}价格在走下坡',
-      neutral: '%{period}价格走势较平',
+      neutral: '%{period}价格没有明显的上坡或下坡',
       greed: '%{period}价格在走上坡',
     },
     rsi: {
@@ -244,12 +260,12 @@ export const rationale = defineMessages({
     },
     bollinger: {
       fear: '%{period}价格明显低于平时',
-      neutral: '%{period}价格处于平时水平',
+      neutral: '%{period}价格处于平时的波动范围内',
       greed: '%{period}价格明显高于平时',
     },
     movingAverages: {
       fear: '%{period}价格低于以往的均价',
-      neutral: '%{period}价格处于几条均价之间',
+      neutral: '%{period}价格没有明显高于或低于均价',
       greed: '%{period}价格高于以往的均价',
     },
     movingAverageCross: {
@@ -258,9 +274,9 @@ export const rationale = defineMessages({
       greed: '%{period}均价走势转而向上',
     },
     sma200: {
-      fear: '%{period}价格跌破了长期均价',
+      fear: '%{period}价格处于跌破长期均价的状态',
       neutral: '%{period}价格没有穿越长期均价',
-      greed: '%{period}价格升破了长期均价',
+      greed: '%{period}价格处于升破长期均价的状态',
     },
     volumeProfile: {
       fear: '%{period}多数成交发生在比现在更高的价位',

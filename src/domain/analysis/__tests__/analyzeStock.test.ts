@@ -93,6 +93,11 @@ describe('low volatility', () => {
     expect(momentum).toMatchObject({ vote: 0, value: 10, rationaleKey: 'lowVolatility' });
   });
 
+  test('gives every vote the mean change', () => {
+    const votes = listDailyVotes([986, ...repeatValue(1000, 14)]);
+    expect([...new Set(votes.map((vote) => vote.params.meanChangePct))]).toEqual([0.1]);
+  });
+
   test.each([
     ['a mean change of exactly 0.3%', [958, ...repeatValue(1000, 14)], false],
     ['a mean change just below 0.3%', [959, ...repeatValue(1000, 14)], true],
