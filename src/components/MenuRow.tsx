@@ -47,7 +47,12 @@ interface MenuRowProps extends MenuRowLayoutProps {
 /** A row that opens a screen or a sheet. */
 export function MenuRow({ label, onPress, children, ...layoutProps }: MenuRowProps): ReactNode {
   return (
-    <Touchable label={label ?? layoutProps.title} onPress={onPress} borderRadius="field">
+    <Touchable
+      label={label ?? layoutProps.title}
+      hint={layoutProps.description}
+      onPress={onPress}
+      borderRadius="field"
+    >
       <MenuRowLayout {...layoutProps}>
         {children ?? <Icon name="chevron-forward" size={18} color="outline" />}
       </MenuRowLayout>

@@ -6,9 +6,11 @@ import type { ColorName } from '@/src/theme';
 type ContentProps = Omit<GetProps<typeof View>, 'role' | 'onPress' | 'flex' | 'backgroundColor'>;
 type StateProps = Pick<PressableProps, 'role' | 'aria-checked' | 'aria-expanded' | 'aria-selected'>;
 
-export interface TouchableProps extends Omit<ContentProps, keyof StateProps>, StateProps {
+interface TouchableProps extends Omit<ContentProps, keyof StateProps>, StateProps {
   /** The accessibility label. */
   label: string;
+  /** Spoken after `label`. A screen reader does not read the text inside a labelled control. */
+  hint?: string;
   onPress(): void;
   flex?: number;
   color?: ColorName;
@@ -18,6 +20,7 @@ export interface TouchableProps extends Omit<ContentProps, keyof StateProps>, St
 /** The base of every control: labelled, large enough for a thumb, and recoloured while pressed. */
 export function Touchable({
   label,
+  hint,
   onPress,
   disabled,
   flex,
@@ -33,6 +36,7 @@ export function Touchable({
     <Pressable
       role={role}
       aria-label={label}
+      accessibilityHint={hint}
       aria-checked={isChecked}
       aria-expanded={isExpanded}
       aria-selected={isSelected}

@@ -26,6 +26,12 @@ export function formatDate(isoDate: string, language: Language): string {
   return language === 'en' ? `${monthDay}, ${year}` : `${year}年${monthDay}`;
 }
 
+/** Formats `isoDate` without its year if that is the year of `currentDate`. */
+export function formatShortDate(isoDate: string, currentDate: string, language: Language): string {
+  const isCurrentYear = isoDate.slice(0, 4) === currentDate.slice(0, 4);
+  return isCurrentYear ? formatMonthDay(isoDate, language) : formatDate(isoDate, language);
+}
+
 /** Formats `isoTimestamp` in the device's time zone. */
 export function formatLocalTime(isoTimestamp: string, language: Language): string {
   const { date, time } = getLocalDateAndTime(new Date(isoTimestamp));

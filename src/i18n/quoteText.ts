@@ -1,5 +1,5 @@
 import type { Quote } from '@/src/domain';
-import { formatMonthDay } from './dateFormats';
+import { formatShortDate } from './dateFormats';
 import { formatNumber, roundNumber } from './numberFormats';
 import type { Translator } from './translator';
 
@@ -8,10 +8,10 @@ export function formatQuoteTime(
   seoulDate: string,
   { language, translate }: Translator,
 ): string {
-  const monthDay = formatMonthDay(date, language);
-  const label = translate(`quote.session.${session}`, { date: monthDay, time: time ?? '' });
+  const dateText = formatShortDate(date, seoulDate, language);
+  const label = translate(`quote.session.${session}`, { date: dateText, time: time ?? '' });
   // A cached intraday quote from an earlier day must not read as today's.
-  return session === 'FINAL' || date === seoulDate ? label : `${monthDay} ${label}`;
+  return session === 'FINAL' || date === seoulDate ? label : `${dateText} ${label}`;
 }
 
 /** Returns a change in words, for screen readers: `1.25% 상승`. */

@@ -6,13 +6,15 @@ import { AdBanner } from '@/src/features/ads';
 import { PriceLineChart } from '@/src/features/charts';
 import { DisclaimerFooter } from '@/src/features/stocks';
 import { FeatureEntry } from '@/src/features/wallet';
-import { useTranslator } from '@/src/i18n';
+import { formatDate, useTranslator } from '@/src/i18n';
+import { useAppStore } from '@/src/store';
 import { CautionNotices } from './CautionNotices';
 import { DrawdownSection } from './DrawdownSection';
 import { IndicatorsSection } from './IndicatorsSection';
+import { NoStageCard } from './NoStageCard';
 import { ReasonsSection } from './ReasonsSection';
-import { NoStageCard, StageCard } from './StageCard';
-import { PastStagesSection, TimeframesSection } from './StageSections';
+import { StageCard } from './StageCard';
+import { PastStagesRow, TimeframesSection } from './StageSections';
 import { StockFacts, StockPrice } from './StockSummary';
 
 interface DetailContentProps {
@@ -27,19 +29,35 @@ export const DetailContent = memo(function DetailContent({
   analysis,
   candleSet,
 }: DetailContentProps): ReactNode {
-  const { translate } = useTranslator();
-  const { code, combined } = analysis;
+  const { language, translate } = useTranslator();
+  const { code, combined, asOf } = analysis;
+  const latestTradingDay = useAppStore((state) => state.latestTradingDay) ?? asOf;
+  // "A day ago" and "the past year" count back from `asOf`, which for a halted stock can be years old.
+  const asOfCaption =
+    asOf < latestTradingDay
+      ? translate('quote.asOf', { date: formatDate(asOf, language) })
+      : undefined;
   return (
     <ScreenContent>
       <View gap="md">
         {stock && <StockPrice stock={stock} />}
         <CautionNotices analysis={analysis} />
-        {combined === null ? <NoStageCard candleSet={candleSet} /> : <StageCard score={combined} />}
+        {combined === null ? (
+          <NoStageCard
+            candleSet={candleSet}
+            latestTradingDay={latestTradingDay}
+            isDelisted={stock?.listed === false}
+          />
+        ) : (
+          <StageCard score={combined} />
+        )}
       </View>
       <ReasonsSection analysis={analysis} />
       <TimeframesSection analysis={analysis} />
-      <PastStagesSection code={code} candleSet={candleSet} />
-      <Section title={translate('detail.priceLineTitle')}>
+      <Section title={translate('detail.pastTitle')} caption={asOfCaption}>
+        <PastStagesRow code={code} candleSet={candleSet} />
+      </Section>
+      <Section title={translate('detail.priceLineTitle')} caption={asOfCaption}>
         <PriceLineChart dailyCandles={candleSet.D} />
       </Section>
       <DrawdownSection analysis={analysis} historyStartDate={candleSet.M[0].date} />

@@ -1,8 +1,8 @@
 import { View } from '@tamagui/core';
 import { useState, type ReactNode } from 'react';
 import { AppText, Card, Icon, Row, StageFace, Touchable } from '@/src/components';
-import { getFirstBadgeMonth, getStage, type CandleSet } from '@/src/domain';
-import { formatScore, formatYearMonth, UNKNOWN_VALUE, useTranslator } from '@/src/i18n';
+import { getStage } from '@/src/domain';
+import { formatScore, useTranslator } from '@/src/i18n';
 import { COMPACT_FONT_SCALE_LIMIT, STAGE_COLORS } from '@/src/theme';
 import { ScoreScale } from './ScoreScale';
 import { ScoreSheet } from './ScoreSheet';
@@ -50,25 +50,6 @@ export function StageCard({ score }: { score: number }): ReactNode {
         </Row>
       </Touchable>
       {isSheetOpen && <ScoreSheet onClose={() => setIsSheetOpen(false)} />}
-    </Card>
-  );
-}
-
-/** Replaces `StageCard` for a stock with too little history, and says when its badge begins. */
-export function NoStageCard({ candleSet }: { candleSet: CandleSet }): ReactNode {
-  const { language, translate } = useTranslator();
-  const month = formatYearMonth(getFirstBadgeMonth(candleSet), language);
-  return (
-    <Card alignItems="center" gap="xs">
-      <AppText aria-hidden variant="hero" weight="bold" color="secondaryText">
-        {UNKNOWN_VALUE}
-      </AppText>
-      <AppText role="heading" variant="title" weight="bold">
-        {translate('stage.status.insufficient')}
-      </AppText>
-      <AppText color="secondaryText" textAlign="center">
-        {translate('detail.firstBadge', { month })}
-      </AppText>
     </Card>
   );
 }

@@ -77,7 +77,7 @@ export function TimeframesSection({ analysis }: { analysis: Analysis }): ReactNo
   );
 }
 
-export function PastStagesSection({
+export function PastStagesRow({
   code,
   candleSet,
 }: {
@@ -87,16 +87,14 @@ export function PastStagesSection({
   const { translate } = useTranslator();
   const pastStages = getPastStages(code, candleSet);
   return (
-    <Section title={translate('detail.pastTitle')}>
-      <Row alignItems="flex-start">
-        {PAST_PERIODS.map((period) => (
-          <StageColumn
-            key={period}
-            title={translate(`detail.past.${period}`)}
-            stage={pastStages[period]}
-          />
-        ))}
-      </Row>
-    </Section>
+    <Row alignItems="flex-start">
+      {PAST_PERIODS.map((period) => (
+        <StageColumn
+          key={period}
+          title={translate(`detail.past.${period}`)}
+          stage={pastStages[period]}
+        />
+      ))}
+    </Row>
   );
 }

@@ -1,6 +1,6 @@
 import type { BadgeState } from '@/src/components';
 import type { Stock } from '@/src/domain';
-import { formatDate, formatMonthDay, type Translator } from '@/src/i18n';
+import { formatShortDate, type Translator } from '@/src/i18n';
 import type { AppState } from '@/src/store';
 
 export type BadgeSources = Pick<
@@ -45,9 +45,8 @@ export function formatRowCaption(source: RowCaptionSource, translator: Translato
   const { language, translate } = translator;
   const parts = [code];
   if (stock?.halted) parts.push(translate('quote.halted'));
-  if (laggingDate) {
-    const isSameYear = laggingDate.slice(0, 4) === latestTradingDay?.slice(0, 4);
-    const date = (isSameYear ? formatMonthDay : formatDate)(laggingDate, language);
+  if (laggingDate && latestTradingDay) {
+    const date = formatShortDate(laggingDate, latestTradingDay, language);
     parts.push(translate('quote.asOf', { date }));
   }
   return parts.join(' · ');

@@ -80,6 +80,40 @@ test('a new listing says when its badge begins', async () => {
   ).toBeOnTheScreen();
 });
 
+test('a new listing that has long been halted counts its months from the latest trading day', async () => {
+  await renderDetailWith({ halted: true }, createCandles().slice(0, 1));
+  expect(screen.getByText(/^거래가 이어지면 2027년 4월부터/)).toBeOnTheScreen();
+});
+
+test('a stock delisted before its first badge is promised none', async () => {
+  await renderDetailWith({ listed: false }, createCandles(1, 10));
+  expect(screen.getByText('표정이 생기기 전에 상장폐지됐어요')).toBeOnTheScreen();
+});
+
+describe('a stock halted since last year', () => {
+  const candles = createCandles().filter(({ date }) => date <= '2026-03-20');
+
+  test('gives the year of its price', async () => {
+    await renderDetailWith({ halted: true }, candles);
+    expect(screen.getByText('2026.03.20 최종가 기준')).toBeOnTheScreen();
+  });
+
+  test('dates its earlier faces and its price line', async () => {
+    await renderDetailWith({ halted: true }, candles);
+    expect(screen.getAllByText('2026.03.20 기준')).toHaveLength(2);
+  });
+});
+
+test.each([
+  [1_000_000, '최고가 수준 (고점 대비 0.0%)'],
+  [1, '고점 대비 99.9% 넘게 하락'],
+])('a last close of %d has the drawdown %s', async (close, expected) => {
+  const candles = createCandles();
+  const lastCandle = { ...candles.pop(), open: close, high: close, low: close, close };
+  await renderDetailWith({}, [...candles, lastCandle]);
+  expect(screen.getByText(expected)).toBeOnTheScreen();
+});
+
 test('a stock without any trade says so', async () => {
   await renderDetailWith({}, []);
   expect(screen.getByText('아직 거래 기록이 없어요')).toBeOnTheScreen();
@@ -130,4 +164,9 @@ test('a failed fetch can be retried', async () => {
 test('a deep link can spell the code with a suffix', async () => {
   await renderApp('/stock/005930.ks');
   expect(screen.getByRole('heading', { name: '삼성전자' })).toBeOnTheScreen();
+});
+
+test("a screen reader gets a tool's description", async () => {
+  await renderApp(DETAIL_URL);
+  expect(screen.getByHintText('차트와 지표를 크게 펼쳐 봐요')).toBeOnTheScreen();
 });
