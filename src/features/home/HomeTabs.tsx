@@ -29,6 +29,8 @@ export function HomeTabs(): ReactNode {
           key={routeName}
           name={routeName}
           options={{
+            // The iOS large content viewer shows the title, or else the route name.
+            title: translate(labelKey),
             tabBarAccessibilityLabel: translate(labelKey),
             tabBarIcon: ({ focused }) => (
               <Icon
