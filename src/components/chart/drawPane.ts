@@ -5,10 +5,10 @@ import {
   buildCapsulePath,
   clampNumber,
   estimateTextWidth,
-  roundCoordinate,
   type Shape,
   type TextShape,
 } from './shapes';
+import { createValueScale } from './valueScale';
 import type { TimeScale } from './viewport';
 
 const AXIS_LABEL_X = 8;
@@ -48,19 +48,6 @@ interface PaneDrawing {
 /** Returns the width of an axis whose longest label is `label`. */
 export function getAxisWidth(label: string, fontSize: number): number {
   return Math.ceil(estimateTextWidth(label, fontSize)) + 2 * AXIS_LABEL_X;
-}
-
-/** Maps the range of `values` onto `bottom` to `top`. A single value maps to the middle. */
-export function createValueScale(
-  values: number[],
-  top: number,
-  bottom: number,
-): (value: number) => number {
-  const min = Math.min(...values);
-  const span = Math.max(...values) - min;
-  if (span <= 0) return () => (top + bottom) / 2;
-  const unitHeight = (bottom - top) / span;
-  return (value) => roundCoordinate(bottom - (value - min) * unitHeight);
 }
 
 function listRoundValues(extremes: number[], tickCount: number, precision = 1): number[] {
@@ -103,7 +90,7 @@ export function drawPane(
     ...scale,
     height,
     fontSize,
-    getY: createValueScale(extremes, padding, height - padding),
+    ...createValueScale(extremes, padding, height - padding),
   };
   const buildLevelPath = (value: number): string => `M0 ${frame.getY(value)}H${scale.plotWidth}`;
   const isApart = (first: TextShape, second: TextShape): boolean =>

@@ -1,12 +1,8 @@
 import type { Candle } from '@/src/domain';
 import { getChangeColor, type ColorName } from '@/src/theme/colors';
-import {
-  buildPolylinePath,
-  roundCoordinate,
-  type PathShape,
-  type Point,
-  type Shape,
-} from './shapes';
+import { createRangeReader } from './rangeReader';
+import type { PathShape, Shape } from './shapes';
+import type { ValueScale } from './valueScale';
 import type { TimeScale } from './viewport';
 
 const BODY_WIDTH_RATIO = 0.7;
@@ -17,10 +13,9 @@ const MARKER_SIZE = 10;
 export type ValueReader = (index: number) => number | null;
 
 /** The scales of one pane in one frame. */
-export interface Frame extends TimeScale {
+export interface Frame extends TimeScale, ValueScale {
   height: number;
   fontSize: number;
-  getY(value: number): number;
 }
 
 /** A series draws its visible range as one path for each colour. */
@@ -30,11 +25,11 @@ export interface Series {
   drawShapes(frame: Frame): Shape[];
 }
 
-function findExtremes(getValue: ValueReader, { firstIndex, lastIndex }: TimeScale): number[] {
+function findExtremes(values: (number | null)[]): number[] {
   let min = Infinity;
   let max = -Infinity;
-  for (let index = firstIndex; index <= lastIndex; index++) {
-    const value = getValue(index);
+  for (let slot = 0; slot < values.length; slot++) {
+    const value = values[slot];
     if (value === null) continue;
     if (value < min) min = value;
     if (value > max) max = value;
@@ -56,24 +51,22 @@ export class PathGroup {
 }
 
 export function createCandleSeries(candles: readonly Candle[]): Series {
+  const listLows = createRangeReader((index) => candles[index]?.low ?? null);
+  const listHighs = createRangeReader((index) => candles[index]?.high ?? null);
   return {
-    listExtremes: (scale) => [
-      ...findExtremes((index) => candles[index]?.low ?? null, scale),
-      ...findExtremes((index) => candles[index]?.high ?? null, scale),
-    ],
-    drawShapes({ firstIndex, lastIndex, slotWidth, getX, getY }) {
+    listExtremes: (scale) => findExtremes(listLows(scale).concat(listHighs(scale))),
+    drawShapes({ firstIndex, lastIndex, slotWidth, xPrefixes, formatY }) {
       const wicks = new PathGroup();
       const bodies = new PathGroup();
-      for (let index = firstIndex; index <= lastIndex && index < candles.length; index++) {
-        const { open, high, low, close } = candles[index];
+      candles.slice(firstIndex, lastIndex + 1).forEach(({ open, high, low, close }, slot) => {
         const color = getChangeColor(close - open);
-        const x = getX(index);
-        const top = getY(Math.max(open, close));
-        const bottom = getY(Math.min(open, close));
-        wicks.addPath(color, `M${x} ${getY(high)}V${getY(low)}`);
-        // The extra dp keeps an unchanged candle visible.
-        bodies.addPath(color, `M${x} ${top - 0.5}V${bottom + 0.5}`);
-      }
+        const start = `M${xPrefixes[slot]}`;
+        const top = formatY(Math.max(open, close));
+        const bottom = formatY(Math.min(open, close));
+        wicks.addPath(color, `${start}${formatY(high)}V${formatY(low)}`);
+        // Half a dp at each end keeps an unchanged candle visible.
+        bodies.addPath(color, `${start}${top}m0 -0.5V${bottom}v0.5`);
+      });
       return [
         ...wicks.listShapes('stroke', { strokeWidth: Math.min(1, slotWidth / 3) }),
         ...bodies.listShapes('stroke', { strokeWidth: slotWidth * BODY_WIDTH_RATIO }),
@@ -88,18 +81,20 @@ export function createLineSeries(
   stroke: ColorName,
   strokeWidth = 1.5,
 ): Series {
+  const listValues = createRangeReader(getValue);
   return {
-    listExtremes: (scale) => findExtremes(getValue, scale),
-    drawShapes({ firstIndex, lastIndex, getX, getY }) {
+    listExtremes: (scale) => findExtremes(listValues(scale)),
+    drawShapes(frame) {
+      const { xPrefixes, formatY } = frame;
+      const values = listValues(frame);
       let path = '';
       let isConnected = false;
-      for (let index = firstIndex; index <= lastIndex; index++) {
-        const value = getValue(index);
+      for (let slot = 0; slot < values.length; slot++) {
+        const value = values[slot];
         if (value !== null) {
+          const point = xPrefixes[slot] + formatY(value);
           // A subpath starts with a short dash, so that an isolated value is visible.
-          path += isConnected
-            ? `L${getX(index)} ${getY(value)}`
-            : `M${getX(index) - 2} ${getY(value)}h2`;
+          path += isConnected ? `L${point}` : `M${point}m-2 0h2`;
         }
         isConnected = value !== null;
       }
@@ -110,19 +105,19 @@ export function createLineSeries(
 
 /** Bars that start at 0. `getDirection` chooses the rise or the fall colour. */
 export function createBarSeries(getValue: ValueReader, getDirection: ValueReader): Series {
+  const listValues = createRangeReader(getValue);
+  const listColors = createRangeReader((index) => getChangeColor(getDirection(index) ?? 0));
   return {
-    listExtremes: (scale) => [0, ...findExtremes(getValue, scale)],
-    drawShapes({ firstIndex, lastIndex, slotWidth, getX, getY }) {
+    listExtremes: (scale) => [0, ...findExtremes(listValues(scale))],
+    drawShapes(frame) {
+      const { slotWidth, xPrefixes, formatY } = frame;
+      const colors = listColors(frame);
       const bars = new PathGroup();
-      const baseY = getY(0);
-      for (let index = firstIndex; index <= lastIndex; index++) {
-        const value = getValue(index);
-        if (value === null) continue;
-        bars.addPath(
-          getChangeColor(getDirection(index) ?? 0),
-          `M${getX(index)} ${baseY}V${getY(value)}`,
-        );
-      }
+      const baseY = formatY(0);
+      listValues(frame).forEach((value, slot) => {
+        if (value === null) return;
+        bars.addPath(colors[slot], `M${xPrefixes[slot]}${baseY}V${formatY(value)}`);
+      });
       return bars.listShapes('stroke', { strokeWidth: slotWidth * BODY_WIDTH_RATIO, opacity: 0.6 });
     },
   };
@@ -140,41 +135,40 @@ export function createBandSeries(
   getSecond: ValueReader,
   { colors, opacity }: BandStyle,
 ): Series {
+  const listFirstValues = createRangeReader(getFirst);
+  const listSecondValues = createRangeReader(getSecond);
   return {
-    drawShapes({ firstIndex, lastIndex, getX, getY }) {
+    drawShapes(frame) {
+      const { firstIndex, getX, xPrefixes, formatY } = frame;
+      const firstValues = listFirstValues(frame);
+      const secondValues = listSecondValues(frame);
       const areas = new PathGroup();
-      let firstEdge: Point[] = [];
-      let secondEdge: Point[] = [];
-      let gap = 0;
-      function closeArea(): void {
-        areas.addPath(
-          colors[gap < 0 ? 1 : 0],
-          buildPolylinePath(firstEdge.concat(secondEdge.reverse())),
-        );
-      }
+      // Runs backward along the second line, then forward along the first.
+      let outline = '';
+      let previousFirst = 0;
+      let previousGap = 0;
+      const closeArea = (): void => areas.addPath(colors[previousGap < 0 ? 1 : 0], `M${outline}`);
 
-      for (let index = firstIndex; index <= lastIndex; index++) {
-        const first = getFirst(index);
-        const second = getSecond(index);
+      for (let slot = 0; slot < firstValues.length; slot++) {
+        const first = firstValues[slot];
+        const second = secondValues[slot];
         if (first === null || second === null) continue;
-        const point = { x: getX(index), y: getY(first) };
-        const nextGap = first - second;
-        const hasCrossed = gap < 0 ? nextGap >= 0 : nextGap < 0;
-        if (hasCrossed && firstEdge.length > 0) {
-          const share = gap / (gap - nextGap);
-          const previousY = firstEdge[firstEdge.length - 1].y;
-          const y = roundCoordinate(previousY + share * (point.y - previousY));
-          const intersection = { x: getX(index - 1 + share), y };
-          firstEdge.push(intersection);
+        const gap = first - second;
+        const hasCrossed = previousGap < 0 ? gap >= 0 : gap < 0;
+        if (hasCrossed && outline !== '') {
+          const share = previousGap / (previousGap - gap);
+          const y = formatY(previousFirst + share * (first - previousFirst));
+          const intersection = `${getX(firstIndex + slot - 1 + share)} ${y}`;
+          outline += `L${intersection}`;
           closeArea();
-          firstEdge = [intersection];
-          secondEdge = [];
+          outline = intersection;
         }
-        firstEdge.push(point);
-        secondEdge.push({ x: point.x, y: getY(second) });
-        gap = nextGap;
+        const x = xPrefixes[slot];
+        outline = `${x}${formatY(second)}${outline && 'L'}${outline}L${x}${formatY(first)}`;
+        previousFirst = first;
+        previousGap = gap;
       }
-      closeArea();
+      if (outline !== '') closeArea();
       return areas.listShapes('fill', { opacity });
     },
   };
@@ -182,13 +176,17 @@ export function createBandSeries(
 
 /** Triangles that point at `getValue`: from below where `getDirection` is 1, from above where -1. */
 export function createMarkerSeries(getValue: ValueReader, getDirection: ValueReader): Series {
+  const listDirections = createRangeReader(getDirection);
   return {
-    drawShapes({ firstIndex, lastIndex, getX, getY }) {
+    drawShapes(frame) {
+      const { firstIndex, lastIndex, getX, getY } = frame;
+      const directions = listDirections(frame);
       const markers = new PathGroup();
       for (let index = firstIndex; index <= lastIndex; index++) {
-        const direction = getDirection(index);
+        const direction = directions[index - firstIndex];
+        if (!direction) continue;
         const value = getValue(index);
-        if (!direction || value === null) continue;
+        if (value === null) continue;
         const tip = `M${getX(index)} ${getY(value) + direction * MARKER_GAP}`;
         markers.addPath(
           getChangeColor(direction),

@@ -29,9 +29,11 @@ export function clampNumber(value: number, min: number, max: number): number {
   return Math.max(min, Math.min(max, value));
 }
 
-/** Rounds to a quarter of a dp, which is under one pixel and keeps paths short. */
+/** A quarter of a dp is under one pixel and keeps paths short. */
+export const STEPS_PER_DP = 4;
+
 export function roundCoordinate(coordinate: number): number {
-  return Math.round(coordinate * 4) / 4;
+  return Math.round(coordinate * STEPS_PER_DP) / STEPS_PER_DP;
 }
 
 export function buildPolylinePath(points: Point[]): string {

@@ -1,3 +1,4 @@
+import { range } from 'd3-array';
 import { clampNumber, roundCoordinate } from './shapes';
 
 const MIN_SLOT_COUNT = 15;
@@ -27,6 +28,8 @@ export interface TimeScale {
   plotWidth: number;
   slotWidth: number;
   getX(index: number): number;
+  /** The x of each slot from `firstIndex` to `lastIndex` and a space, formatted once for all paths. */
+  xPrefixes: string[];
   /** Returns the index of the visible candle nearest to `x`. */
   findCandleIndex(x: number): number;
 }
@@ -82,13 +85,17 @@ export function createTimeScale(viewport: Viewport, bounds: ViewportBounds): Tim
   const rightEdge = candleCount - endOffset - 0.5;
   const leftEdge = rightEdge - slotCount;
   const lastCandleIndex = Math.min(candleCount - 1, Math.floor(rightEdge));
+  const firstIndex = Math.max(0, Math.floor(leftEdge));
+  const lastIndex = Math.ceil(rightEdge);
+  const getX = (index: number): number => roundCoordinate((index - leftEdge) * slotWidth);
   return {
-    firstIndex: Math.max(0, Math.floor(leftEdge)),
-    lastIndex: Math.ceil(rightEdge),
+    firstIndex,
+    lastIndex,
     lastCandleIndex,
     plotWidth,
     slotWidth,
-    getX: (index) => roundCoordinate((index - leftEdge) * slotWidth),
+    getX,
+    xPrefixes: range(firstIndex, lastIndex + 1).map((index) => `${getX(index)} `),
     findCandleIndex: (x) =>
       clampNumber(
         Math.round(leftEdge + x / slotWidth),

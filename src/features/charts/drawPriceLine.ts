@@ -1,5 +1,4 @@
 import { maxIndex, minIndex } from 'd3-array';
-import { createValueScale } from '@/src/components/chart/drawPane';
 import {
   buildCapsulePath,
   buildPolylinePath,
@@ -7,6 +6,7 @@ import {
   roundCoordinate,
   type Shape,
 } from '@/src/components/chart/shapes';
+import { createValueScale } from '@/src/components/chart/valueScale';
 import { addDays, type Candle } from '@/src/domain';
 import { formatDate, formatPrice, type Translator } from '@/src/i18n';
 import { getChangeColor } from '@/src/theme/colors';
@@ -33,7 +33,7 @@ export function drawPriceLine(
   const closes = candles.map(({ close }) => close);
 
   const axisY = height - 2 * fontSize;
-  const getY = createValueScale(closes, 2 * fontSize, axisY - 2.25 * fontSize);
+  const { getY } = createValueScale(closes, 2 * fontSize, axisY - 2.25 * fontSize);
   const slotWidth = (width - 2 * DOT_RADIUS) / Math.max(1, closes.length - 1);
   const points = closes.map((close, index) => ({
     x: roundCoordinate(DOT_RADIUS + index * slotWidth),

@@ -1,8 +1,8 @@
 import { memo, type ReactNode } from 'react';
 import { G, Rect } from 'react-native-svg';
 import { ShapeList } from '@/src/components/chart';
-import { createValueScale } from '@/src/components/chart/drawPane';
 import { buildPolylinePath, type Point, type Shape } from '@/src/components/chart/shapes';
+import { createValueScale } from '@/src/components/chart/valueScale';
 import {
   getStage,
   getTimeframeStage,
@@ -54,7 +54,7 @@ export function describeLayer(
 
 function buildPricePath(candles: Candle[]): string {
   const closes = candles.slice(-CLOSE_COUNT).map(({ close }) => close);
-  const getY = createValueScale(closes, PRICE_AREA.top, PRICE_AREA.bottom);
+  const { getY } = createValueScale(closes, PRICE_AREA.top, PRICE_AREA.bottom);
   const slotWidth = (LAYER_SIZE.width - 2 * PADDING) / closes.length;
   return buildPolylinePath(
     closes.map((close, index) => ({ x: PADDING + (index + 0.5) * slotWidth, y: getY(close) })),

@@ -3,6 +3,7 @@ import { buildCandleSet } from '@/src/domain';
 import { drawDateAxis } from '../drawDateAxis';
 import { drawPane } from '../drawPane';
 import { createBandSeries, createCandleSeries, createLineSeries } from '../series';
+import { createValueScale } from '../valueScale';
 import { createLatestViewport, createTimeScale } from '../viewport';
 
 const FRAME = {
@@ -10,7 +11,8 @@ const FRAME = {
   lastIndex: 3,
   slotWidth: 10,
   getX: (index) => 10 * index,
-  getY: (value) => 100 - value,
+  xPrefixes: ['0 ', '10 ', '20 ', '30 '],
+  ...createValueScale([0, 100], 0, 100),
 };
 
 function createScale(candleCount, slotCount) {
@@ -42,15 +44,15 @@ function listAxisLabels(values, axis = {}, layout = {}) {
 test('a candle is red above its open, blue below it and grey at it', () => {
   const candles = [30, 10, 20].map((close) => ({ open: 20, high: 40, low: 5, close }));
   expect(createCandleSeries(candles).drawShapes(FRAME).slice(3)).toMatchObject([
-    { stroke: 'rise', path: 'M0 69.5V80.5' },
-    { stroke: 'fall', path: 'M10 79.5V90.5' },
-    { stroke: 'secondaryText', path: 'M20 79.5V80.5' },
+    { stroke: 'rise', path: 'M0 70m0 -0.5V80v0.5' },
+    { stroke: 'fall', path: 'M10 80m0 -0.5V90v0.5' },
+    { stroke: 'secondaryText', path: 'M20 80m0 -0.5V80v0.5' },
   ]);
 });
 
 test('a line has a gap where it has no value', () => {
   const [line] = createLineSeries(createReader([10, 20, null, 40]), 'text').drawShapes(FRAME);
-  expect(line.path).toBe('M-2 90h2L10 80M28 60h2');
+  expect(line.path).toBe('M0 90m-2 0h2L10 80M30 60m-2 0h2');
 });
 
 test('a band changes colour at the intersection of its lines', () => {
@@ -58,9 +60,13 @@ test('a band changes colour at the intersection of its lines', () => {
     colors: ['rise', 'fall'],
   });
   expect(band.drawShapes(FRAME)).toMatchObject([
-    { fill: 'rise', path: 'M0 70L5 80L0 80' },
-    { fill: 'fall', path: 'M5 80L10 90L10 80' },
+    { fill: 'rise', path: 'M0 80L0 70L5 80' },
+    { fill: 'fall', path: 'M10 80L5 80L10 90' },
   ]);
+});
+
+test('a formatted y is rounded to a quarter of a dp, as the number is', () => {
+  expect([FRAME.formatY(10.3), FRAME.getY(10.3)]).toEqual(['89.75', 89.75]);
 });
 
 test('the y-range ignores values outside the viewport', () => {

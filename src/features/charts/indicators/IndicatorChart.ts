@@ -35,21 +35,6 @@ export interface IndicatorChart {
   slotCount?: number;
 }
 
-/** Computes each index once, because consecutive frames of a pan read nearly the same indexes. */
-export function memoizeByIndex<Value>(
-  computeValue: (index: number) => Value,
-): (index: number) => Value {
-  const values = new Map<number, Value>();
-  return (index) => {
-    let value = values.get(index);
-    if (value === undefined) {
-      value = computeValue(index);
-      values.set(index, value);
-    }
-    return value;
-  };
-}
-
 export function mergeGroups(...groups: Partial<SeriesGroup>[]): SeriesGroup {
   return {
     series: groups.flatMap(({ series = [] }) => series),
@@ -65,10 +50,9 @@ export interface LineOptions extends Pick<LegendItem, 'label' | 'formatValue'> {
 
 /** Returns a line with its legend item. */
 export function createLineGroup({ color, strokeWidth, ...item }: LineOptions): SeriesGroup {
-  const getValue = memoizeByIndex(item.getValue);
   return {
-    series: [createLineSeries(getValue, color, strokeWidth)],
-    legend: [{ ...item, getValue, swatch: { symbol: 'line', color } }],
+    series: [createLineSeries(item.getValue, color, strokeWidth)],
+    legend: [{ ...item, swatch: { symbol: 'line', color } }],
   };
 }
 

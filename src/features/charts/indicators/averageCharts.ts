@@ -3,7 +3,6 @@ import { createIndicator } from '@/src/domain';
 import type { ColorName } from '@/src/theme';
 import {
   createLineGroup,
-  memoizeByIndex,
   mergeGroups,
   type ChartContext,
   type IndicatorChart,
@@ -34,7 +33,7 @@ function createCrossGroup(
   [upLabel, downLabel]: string[],
 ): SeriesGroup {
   return {
-    series: [createMarkerSeries(getValue, memoizeByIndex(getDirection))],
+    series: [createMarkerSeries(getValue, getDirection)],
     legend: [
       { label: upLabel, swatch: { symbol: 'up', color: 'rise' } },
       { label: downLabel, swatch: { symbol: 'down', color: 'fall' } },

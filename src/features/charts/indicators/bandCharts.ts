@@ -1,10 +1,13 @@
-import { createBandSeries, createLineSeries } from '@/src/components/chart/series';
+import {
+  createBandSeries,
+  createLineSeries,
+  type ValueReader,
+} from '@/src/components/chart/series';
 import { createIndicator } from '@/src/domain';
 import { getChangeColor } from '@/src/theme/colors';
 import { createAverageGroup } from './averageCharts';
 import {
   createLineGroup,
-  memoizeByIndex,
   mergeGroups,
   type ChartContext,
   type IndicatorChart,
@@ -13,8 +16,8 @@ import {
 export function createBollingerChart(context: ChartContext): IndicatorChart {
   const { candles, translate } = context;
   const indicator = createIndicator('bollinger', candles);
-  const getUpper = memoizeByIndex((index) => indicator.getBands(index)?.upper ?? null);
-  const getLower = memoizeByIndex((index) => indicator.getBands(index)?.lower ?? null);
+  const getUpper: ValueReader = (index) => indicator.getBands(index)?.upper ?? null;
+  const getLower: ValueReader = (index) => indicator.getBands(index)?.lower ?? null;
   const edgeStyle = { color: 'chartTeal', strokeWidth: 1 } as const;
   return {
     overlay: mergeGroups(
@@ -47,8 +50,8 @@ export function createBollingerChart(context: ChartContext): IndicatorChart {
 
 export function createIchimokuChart({ candles, translate }: ChartContext): IndicatorChart {
   const indicator = createIndicator('ichimoku', candles);
-  const getSpanA = memoizeByIndex((index) => indicator.getCloud(index)?.spanA ?? null);
-  const getSpanB = memoizeByIndex((index) => indicator.getCloud(index)?.spanB ?? null);
+  const getSpanA: ValueReader = (index) => indicator.getCloud(index)?.spanA ?? null;
+  const getSpanB: ValueReader = (index) => indicator.getCloud(index)?.spanB ?? null;
   return {
     overlay: mergeGroups(
       {
@@ -90,9 +93,7 @@ export function createSupertrendChart({ candles, translate }: ChartContext): Ind
   const indicator = createIndicator('supertrend', candles);
   const series = [1, -1].map((direction) =>
     createLineSeries(
-      memoizeByIndex((index) =>
-        indicator.getDirection(index) === direction ? indicator.getValue(index) : null,
-      ),
+      (index) => (indicator.getDirection(index) === direction ? indicator.getValue(index) : null),
       getChangeColor(direction),
       2,
     ),

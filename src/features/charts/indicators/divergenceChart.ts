@@ -1,3 +1,4 @@
+import { createRangeReader } from '@/src/components/chart/rangeReader';
 import { PathGroup, type Series } from '@/src/components/chart/series';
 import { buildCapsulePath, buildPolylinePath } from '@/src/components/chart/shapes';
 import { createIndicator } from '@/src/domain';
@@ -5,7 +6,6 @@ import { formatNumber } from '@/src/i18n';
 import { getChangeColor } from '@/src/theme/colors';
 import {
   createLineGroup,
-  memoizeByIndex,
   mergeGroups,
   type ChartContext,
   type IndicatorChart,
@@ -16,7 +16,7 @@ const PIVOT_RADIUS = 3.5;
 
 export function createDivergenceChart({ candles, translate }: ChartContext): IndicatorChart {
   const indicator = createIndicator('divergence', candles);
-  const listLines = memoizeByIndex((index) => indicator.listConfirmedLines(index));
+  const listLines = createRangeReader((index) => indicator.listConfirmedLines(index));
   const maxConfirmationDelay = indicator.maxPivotDistance + indicator.pivotRadius;
 
   function createPivotSeries(field: 'price' | 'rsi'): Series {
@@ -25,17 +25,15 @@ export function createDivergenceChart({ candles, translate }: ChartContext): Ind
         const lines = new PathGroup();
         const pivots = new PathGroup();
         // A line that starts at a visible candle can be confirmed beyond the right edge.
-        for (let index = firstIndex; index <= lastIndex + maxConfirmationDelay; index++) {
-          for (const { direction, start, end } of listLines(index)) {
-            const color = getChangeColor(direction);
-            const points = [start, end].map((pivot) => ({
-              x: getX(pivot.index),
-              y: getY(pivot[field]),
-            }));
-            lines.addPath(color, buildPolylinePath(points));
-            for (const point of points)
-              pivots.addPath(color, buildCapsulePath(point, PIVOT_RADIUS));
-          }
+        const range = { firstIndex, lastIndex: lastIndex + maxConfirmationDelay };
+        for (const { direction, start, end } of listLines(range).flat()) {
+          const color = getChangeColor(direction);
+          const points = [start, end].map((pivot) => ({
+            x: getX(pivot.index),
+            y: getY(pivot[field]),
+          }));
+          lines.addPath(color, buildPolylinePath(points));
+          for (const point of points) pivots.addPath(color, buildCapsulePath(point, PIVOT_RADIUS));
         }
         return [
           ...lines.listShapes('stroke', { strokeWidth: 2 }),

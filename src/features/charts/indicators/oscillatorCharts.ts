@@ -1,11 +1,10 @@
-import { createBarSeries, type Series } from '@/src/components/chart/series';
+import { createBarSeries, type Series, type ValueReader } from '@/src/components/chart/series';
 import { buildRectanglePath, type Shape } from '@/src/components/chart/shapes';
 import { createIndicator, type VoteScale } from '@/src/domain';
 import { formatNumber, formatSignedNumber } from '@/src/i18n';
 import { getChangeColor } from '@/src/theme/colors';
 import {
   createLineGroup,
-  memoizeByIndex,
   mergeGroups,
   type ChartContext,
   type IndicatorChart,
@@ -92,7 +91,7 @@ function formatMacd(value: number): string {
 
 export function createMacdChart({ candles, translate }: ChartContext): IndicatorChart {
   const indicator = createIndicator('macd', candles);
-  const getHistogram = memoizeByIndex((index) => indicator.getHistogram(index));
+  const getHistogram: ValueReader = (index) => indicator.getHistogram(index);
   const macdLine: LineOptions = {
     label: 'MACD',
     color: 'chartPurple',

@@ -1,8 +1,9 @@
-import { bisectRight } from 'd3-array';
+import { bisectRight, range } from 'd3-array';
+import { createRangeReader } from '@/src/components/chart/rangeReader';
 import { PathGroup, type Series } from '@/src/components/chart/series';
 import { createIndicator, STAGES } from '@/src/domain';
 import { STAGE_COLORS } from '@/src/theme/colors';
-import { memoizeByIndex, type ChartContext, type IndicatorChart } from './IndicatorChart';
+import type { ChartContext, IndicatorChart } from './IndicatorChart';
 
 const ROW_HEIGHT_RATIO = 0.92;
 
@@ -14,7 +15,7 @@ export function createStochasticHeatmapChart({ candles, translate }: ChartContex
   const boundaries = [-strongThreshold, -weakThreshold, 0, weakThreshold, strongThreshold].map(
     (offset) => center + offset,
   );
-  const listColors = memoizeByIndex((index) =>
+  const listColumns = createRangeReader((index) =>
     indicator
       .listPercentKs(index)
       .map((percentK) => STAGE_COLORS[STAGES[bisectRight(boundaries, percentK)]].surface),
@@ -23,23 +24,20 @@ export function createStochasticHeatmapChart({ candles, translate }: ChartContex
   const heatmapSeries: Series = {
     listExtremes: () => [-0.5, periods.length - 0.5],
     drawShapes({ firstIndex, lastIndex, getX, getY }) {
-      const columns = Array.from({ length: lastIndex - firstIndex + 1 }, (_, offset) =>
-        listColors(firstIndex + offset),
-      );
+      const columns = listColumns({ firstIndex, lastIndex });
+      const edgeXs = range(firstIndex, lastIndex + 2).map((index) => String(getX(index - 0.5)));
       const cells = new PathGroup();
       for (let row = 0; row < periods.length; row++) {
-        const y = getY(row);
+        const yInfix = ` ${getY(row)}H`;
         // Adjacent cells of one colour become one stroke.
         let runStart = 0;
+        let runColor = columns[0][row];
         for (let column = 1; column <= columns.length; column++) {
-          const color = columns[runStart][row];
-          if (columns[column]?.[row] === color) continue;
-          if (color)
-            cells.addPath(
-              color,
-              `M${getX(firstIndex + runStart - 0.5)} ${y}H${getX(firstIndex + column - 0.5)}`,
-            );
+          const color = columns[column]?.[row];
+          if (color === runColor) continue;
+          if (runColor) cells.addPath(runColor, `M${edgeXs[runStart]}${yInfix}${edgeXs[column]}`);
           runStart = column;
+          runColor = color;
         }
       }
       return cells.listShapes('stroke', {

@@ -10,7 +10,6 @@ import { createIndicator, type IndicatorOf } from '@/src/domain';
 import { formatVolume } from '@/src/i18n';
 import {
   formatPercent,
-  memoizeByIndex,
   type ChartContext,
   type IndicatorChart,
   type LegendItem,
@@ -74,14 +73,12 @@ function listProfileBins(
 /** The profile is that of the window that ends at the last visible candle. */
 export function createVolumeProfileChart({ candles, translate }: ChartContext): IndicatorChart {
   const indicator = createIndicator('volumeProfile', candles);
-  const listBins = memoizeByIndex((index) =>
-    index < 0 ? [] : listProfileBins(indicator, index, candles[index].close),
-  );
   const profileSeries: Series = {
     drawShapes({ lastCandleIndex, plotWidth, getY }) {
-      const bins = listBins(lastCandleIndex);
-      if (bins.length === 0) return [];
+      if (lastCandleIndex < 0) return [];
       const { close } = candles[lastCandleIndex];
+      const bins = listProfileBins(indicator, lastCandleIndex, close);
+      if (bins.length === 0) return [];
       const unitWidth =
         (PROFILE_WIDTH_RATIO * plotWidth) / Math.max(...bins.map(({ volume }) => volume));
       const bars = new PathGroup();
@@ -124,7 +121,8 @@ export function createVolumeChart({ candles, language, translate }: ChartContext
   };
   const barSeries = createBarSeries(
     (index) => candles[index]?.volume ?? null,
-    (index) => (index > 0 ? candles[index].close - candles[index - 1].close : null),
+    (index) =>
+      index > 0 && index < candles.length ? candles[index].close - candles[index - 1].close : null,
   );
   return {
     pane: {

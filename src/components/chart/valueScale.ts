@@ -1,0 +1,25 @@
+import { roundCoordinate, STEPS_PER_DP } from './shapes';
+
+/** By step count. Without a JIT, converting fractions to strings is the largest cost of a frame. */
+const coordinateTexts: string[] = [];
+
+export interface ValueScale {
+  getY(value: number): number;
+  /** Returns `getY(value)` as a string. Paths with a point for every candle use this. */
+  formatY(value: number): string;
+}
+
+/** Maps the range of `values` onto `bottom` to `top`. A single value maps to the middle. */
+export function createValueScale(values: number[], top: number, bottom: number): ValueScale {
+  const min = values.length > 0 ? Math.min(...values) : 0;
+  const span = Math.max(...values) - min;
+  const minY = span > 0 ? bottom : (top + bottom) / 2;
+  const unitHeight = span > 0 ? (bottom - top) / span : 0;
+  return {
+    getY: (value) => roundCoordinate(minY - (value - min) * unitHeight),
+    formatY(value) {
+      const stepCount = Math.round((minY - (value - min) * unitHeight) * STEPS_PER_DP);
+      return (coordinateTexts[stepCount] ??= String(stepCount / STEPS_PER_DP));
+    },
+  };
+}
