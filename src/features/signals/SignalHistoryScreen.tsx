@@ -9,9 +9,9 @@ import { useSignalHistory } from './useSignalHistory';
 
 function SignalHistoryLoader({ code }: { code: string }): ReactNode {
   const { translate } = useTranslator();
-  const { history, progress, hasFailed, retry } = useSignalHistory(code);
+  const { history, progress, hasFailed, retryRequest } = useSignalHistory(code);
   if (history) return <SignalList history={history} />;
-  if (hasFailed) return <ErrorState onRetry={retry} />;
+  if (hasFailed) return <ErrorState onRetry={retryRequest} />;
   return (
     <View padding="xxl" gap="md">
       <ProgressBar label={translate('signals.computing')} progress={progress} />

@@ -1,4 +1,4 @@
-import { useQuery } from '@tanstack/react-query';
+import { useQuery, type QueryFunctionContext } from '@tanstack/react-query';
 import { useState } from 'react';
 import {
   replayCachedSignalHistory,
@@ -22,7 +22,7 @@ interface SignalHistoryResult {
   /** The finished share of the replay, from 0 to 1. */
   progress: number;
   hasFailed: boolean;
-  retry(): void;
+  retryRequest(): void;
 }
 
 export function useSignalHistory(code: string): SignalHistoryResult {
@@ -41,9 +41,17 @@ export function useSignalHistory(code: string): SignalHistoryResult {
     return { events, dailyCandles, isFromCache: true };
   }
 
-  async function loadHistory(signal: AbortSignal): Promise<SignalHistory> {
+  async function loadHistory({
+    client,
+    queryKey,
+    signal,
+  }: QueryFunctionContext): Promise<SignalHistory> {
     const dailyCandles = await apiClient.fetchCandles(code, 'D', signal).catch(() => null);
-    if (!dailyCandles) return replayCache(signal);
+    if (!dailyCandles) {
+      // The cache covers about a month, so a failed refresh keeps a whole history that was loaded.
+      const loadedHistory = client.getQueryData<SignalHistory>(queryKey);
+      return loadedHistory && !loadedHistory.isFromCache ? loadedHistory : replayCache(signal);
+    }
     const events = await runInSlices(replaySignalHistory(code, dailyCandles), {
       signal,
       onProgress: setProgress,
@@ -53,8 +61,8 @@ export function useSignalHistory(code: string): SignalHistoryResult {
 
   const query = useQuery({
     queryKey: ['signalHistory', code],
-    queryFn: ({ signal }) => loadHistory(signal),
+    queryFn: loadHistory,
     structuralSharing: false,
   });
-  return { history: query.data, progress, hasFailed: query.isError, retry: query.refetch };
+  return { history: query.data, progress, hasFailed: query.isError, retryRequest: query.refetch };
 }

@@ -4,8 +4,10 @@ import {
   advanceTimers,
   createCandles,
   createMarketServices,
+  ECOPRO,
   pressControl,
   renderSubscribedApp,
+  reopenApp,
   restartApp,
 } from '@/test/renderApp';
 
@@ -58,6 +60,30 @@ test('offline, it covers only the days that the cache is long enough for', async
   expect(
     screen.getByText(/저장된 기간만 보여드려요: 2026\.11\.\d\d ~ 2027\.01\.07$/),
   ).toBeOnTheScreen();
+});
+
+test('a refresh without a connection keeps the whole history on screen', async () => {
+  const { services } = await renderSubscribedApp('/stock/086520');
+  await restartApp(services, SIGNALS_URL);
+  services.backend.isOffline = true;
+  await reopenApp();
+  await advanceTimers(5000);
+  expect(screen.getByText('395건')).toBeOnTheScreen();
+});
+
+test('a stock whose quote failed shows the cached period', async () => {
+  const { services } = await renderSubscribedApp('/stock/086520');
+  services.backend.failingCodes.add('086520');
+  await restartApp(services, SIGNALS_URL);
+  await advanceTimers();
+  expect(screen.getByText(/저장된 기간만 보여드려요/)).toBeOnTheScreen();
+});
+
+test.each([0, 1, 30])('a listing with %d candles has no signals', async (candleCount) => {
+  const services = createMarketServices();
+  services.backend.setStock(ECOPRO, createCandles(3, candleCount));
+  await renderSubscribedApp(SIGNALS_URL, services);
+  expect(screen.getByText('해당하는 기록이 없어요')).toBeOnTheScreen();
 });
 
 test('offline without cached candles, it offers a retry', async () => {
