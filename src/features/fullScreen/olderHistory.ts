@@ -14,7 +14,7 @@ export function hasOlderHistory(candleSet: CandleSet, timeframe: Timeframe): boo
 
 /**
  * Returns `recentCandles`, from which the votes come, after the older part of `history`. If the two
- * disagree where they meet, prices were adjusted in between, and `history` is returned alone.
+ * disagree where they meet, `history` has newly adjusted prices and is returned alone.
  */
 export function prependHistory(recentCandles: Candle[], history: Candle[]): Candle[] {
   const [first] = recentCandles;

@@ -22,18 +22,19 @@ export function useCandleHistory(
   const apiClient = useApiClient();
   const [isRequested, setIsRequested] = useState(false);
   const isTrimmed = useMemo(() => hasOlderHistory(candleSet, timeframe), [candleSet, timeframe]);
+  const recentCandles = candleSet[timeframe];
   const {
     data: history,
     isLoading,
     isLoadingError,
     refetch,
   } = useQuery({
-    queryKey: ['candleHistory', code, timeframe],
+    // A price adjustment changes the first recent candle, and so discards the outdated history.
+    queryKey: ['candleHistory', code, timeframe, recentCandles[0]],
     queryFn: ({ signal }) => apiClient.fetchCandles(code, timeframe, signal),
     enabled: isRequested && isTrimmed,
     structuralSharing: false,
   });
-  const recentCandles = candleSet[timeframe];
   return {
     candles: useMemo(
       () => (history ? prependHistory(recentCandles, history) : recentCandles),

@@ -1,9 +1,15 @@
-import { act, fireEvent, screen, within } from '@testing-library/react-native';
-import { State } from 'react-native-gesture-handler';
-import { fireGestureHandler, getByGestureTestId } from 'react-native-gesture-handler/jest-utils';
+import { fireEvent, screen, within } from '@testing-library/react-native';
 import { createIndicator } from '@/src/domain';
 import { formatDate, formatNumber, formatPrice, formatVolume } from '@/src/i18n';
-import { advanceTimers, createCandles, pressControl, renderSubscribedApp } from '@/test/renderApp';
+import { fireGesture, fireLayout } from '@/test/gestures';
+import {
+  advanceTimers,
+  createCandles,
+  pressControl,
+  renderSubscribedApp,
+  reopenApp,
+  SAMSUNG,
+} from '@/test/renderApp';
 
 const CANDLES = createCandles();
 const LAST_INDEX = CANDLES.length - 1;
@@ -12,20 +18,8 @@ const PANES_HEIGHT = 516;
 
 async function openChart(search = '') {
   const app = await renderSubscribedApp(`/stock/005930/chart${search}`);
-  await fireEvent(screen.getByTestId('chart-area'), 'layout', {
-    nativeEvent: { layout: { width: 380, height: CHART_HEIGHT } },
-  });
+  await fireLayout('chart-area', { width: 380, height: CHART_HEIGHT });
   return app;
-}
-
-async function fireGesture(testId, ...events) {
-  await act(() =>
-    fireGestureHandler(
-      getByGestureTestId(testId),
-      events.map((event) => ({ state: State.ACTIVE, ...event })),
-    ),
-  );
-  await advanceTimers();
 }
 
 function panChart(translationX) {
@@ -212,6 +206,20 @@ describe('older history', () => {
     await pressControl('이전 기록을 불러오지 못했어요 · 다시 시도');
     await panChart(5000);
     expect((await readVisibleRange()).firstIndex).toBe(0);
+  });
+
+  test('is discarded when a refresh adjusts the prices', async () => {
+    const { services } = await openChart();
+    await panChart(5000);
+    await panChart(-5000);
+    const adjustedCandles = createCandles(2);
+    services.backend.setStock(SAMSUNG, adjustedCandles);
+    services.backend.holdResponses(({ path }) => path === '/candles');
+    await reopenApp();
+    await fireAction('previousCandle');
+    expect(screen.getByTestId('crosshair-tooltip')).toHaveTextContent(
+      new RegExp(`최종가${formatPrice(adjustedCandles[LAST_INDEX].close, 'ko')}`),
+    );
   });
 
   test('is not requested for a timeframe that the cache holds in full', async () => {

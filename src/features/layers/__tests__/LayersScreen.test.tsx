@@ -1,11 +1,10 @@
-import { act, fireEvent, screen } from '@testing-library/react-native';
-import { State } from 'react-native-gesture-handler';
-import { fireGestureHandler, getByGestureTestId } from 'react-native-gesture-handler/jest-utils';
+import { fireEvent, screen } from '@testing-library/react-native';
 import {
   createCandlesFromCloses,
   EXTREME_SERIES,
   INVALID_NUMBER,
 } from '@/src/features/charts/__tests__/extremeSeries';
+import { fireGesture } from '@/test/gestures';
 import { createMarketServices, renderSubscribedApp, SAMSUNG } from '@/test/renderApp';
 
 const HIDDEN = { includeHiddenElements: true };
@@ -21,15 +20,6 @@ function openLayers(candles = createCandlesFromCloses(RISING_CLOSES)) {
 function getFrontLayerMatrix() {
   const [scaleX, , , , translateX, translateY] = screen.getByTestId('layer-D', HIDDEN).props.matrix;
   return { scaleX, translateX, translateY };
-}
-
-function fireGesture(testId, startEvent, endEvent) {
-  return act(() =>
-    fireGestureHandler(getByGestureTestId(testId), [
-      { state: State.ACTIVE, ...startEvent },
-      endEvent,
-    ]),
-  );
 }
 
 test('says so when no timeframes conflict', async () => {
