@@ -118,6 +118,13 @@ test('a vertical drag scrolls the indicator panes that do not fit', async () => 
   expect((await getCenter(page.getByTestId('volume-pane')))[1]).toBeLessThan(y);
 });
 
+test('a vertical drag with a horizontal drift does not pan', async () => {
+  const chart = await openChart();
+  const initialDate = await readDateAt(chart, 150);
+  await chart.dragFingers([[100, 100]], [[150, 400]]);
+  expect(await readDateAt(chart, 150)).toBe(initialDate);
+});
+
 test('a pinch narrows the visible dates from both sides', async () => {
   const chart = await openChart();
   const firstDate = await readDateAt(chart, 30);

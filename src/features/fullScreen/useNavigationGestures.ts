@@ -21,6 +21,7 @@ import type { NavigationAction } from './chartNavigation';
 
 const LONG_PRESS_DURATION_MS = 300;
 const PAN_ACTIVATION_DISTANCE = 10;
+const PAN_FAILURE_DISTANCE = 20;
 const FLING_DECELERATION = 0.995;
 
 interface GestureConfigs {
@@ -45,6 +46,8 @@ function createGestureConfigs(
       runOnJS: true,
       averageTouches: true,
       activeOffsetX: [-PAN_ACTIVATION_DISTANCE, PAN_ACTIVATION_DISTANCE],
+      // On Android a scrolling ScrollView does not cancel this gesture, which would then stop it.
+      failOffsetY: [-PAN_FAILURE_DISTANCE, PAN_FAILURE_DISTANCE],
       onBegin: () => {
         cancelAnimation(flingPosition);
         dispatch({ type: 'hideCrosshair' });
