@@ -10,7 +10,8 @@ import {
   ScreenHeader,
   TimeframeSwitcher,
 } from '@/src/components';
-import type { Analysis, IndicatorId } from '@/src/domain';
+import { useLayoutSize } from '@/src/components/chart';
+import type { IndicatorId } from '@/src/domain';
 import {
   AnalysisPlaceholder,
   OfflineBanner,
@@ -20,47 +21,21 @@ import {
 import { useTranslator } from '@/src/i18n';
 import { useAppStore } from '@/src/store';
 import { COMPACT_FONT_SCALE_LIMIT } from '@/src/theme';
-import { parseChartParams, type ChartSelection } from './chartParams';
+import { parseChartParams } from './chartParams';
 import { IndicatorPicker } from './IndicatorPicker';
 import { InteractiveChart } from './InteractiveChart';
 import { SPLIT_PERCENT } from './paneLayout';
 import type { PaneArrangement } from './PaneStack';
+import { VoteNotes } from './VoteNotes';
 
 const LANDSCAPE_CONTROLS_WIDTH = 360;
-
-/** Names the chosen indicators that have too few candles for a vote. */
-function InsufficientHistoryNote({
-  analysis,
-  timeframe,
-  indicatorIds,
-}: ChartSelection & { analysis: Analysis }): ReactNode {
-  const { translate } = useTranslator();
-  const names = indicatorIds
-    .filter(
-      (id) =>
-        !analysis.votes.some((vote) => vote.indicatorId === id && vote.timeframe === timeframe),
-    )
-    .map((id) => translate(`indicator.name.${id}`));
-  if (names.length === 0) return null;
-  return (
-    <AppText
-      variant="micro"
-      color="warning"
-      numberOfLines={2}
-      paddingHorizontal="lg"
-      paddingBottom="xs"
-      maxFontSizeMultiplier={COMPACT_FONT_SCALE_LIMIT}
-    >
-      {translate('stage.status.insufficient')}: {names.join(', ')}
-    </AppText>
-  );
-}
 
 export function FullScreenChartScreen({ code }: { code: string }): ReactNode {
   const { translate } = useTranslator();
   const name = useAppStore((state) => selectStockName(state, code));
   const result = useStockAnalysis(code);
   const { width, height } = useWindowDimensions();
+  const { onLayout, ...chartSize } = useLayoutSize();
   const [selection, setSelection] = useState(parseChartParams(useLocalSearchParams()));
   const [arrangement, setArrangement] = useState<PaneArrangement>({
     splitPercent: SPLIT_PERCENT.initial,
@@ -110,15 +85,18 @@ export function FullScreenChartScreen({ code }: { code: string }): ReactNode {
       <OfflineBanner />
       {result.status === 'ready' ? (
         <>
-          <InsufficientHistoryNote analysis={result.analysis} {...selection} />
-          <InteractiveChart
-            key={selection.timeframe}
-            code={code}
-            candleSet={result.candleSet}
-            arrangement={arrangement}
-            onArrange={setArrangement}
-            {...selection}
-          />
+          <VoteNotes analysis={result.analysis} {...selection} />
+          <View testID="chart-area" flex={1} marginLeft="lg" overflow="hidden" onLayout={onLayout}>
+            <InteractiveChart
+              key={selection.timeframe}
+              code={code}
+              candleSet={result.candleSet}
+              arrangement={arrangement}
+              onArrange={setArrangement}
+              {...selection}
+              {...chartSize}
+            />
+          </View>
           {!isLandscape && (
             <View paddingHorizontal="lg" paddingBottom="sm" paddingTop="xs" gap="sm">
               {controls}

@@ -1,17 +1,11 @@
 import { useEffect, useMemo, useReducer, type ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { View } from 'react-native';
 import { GestureDetector } from 'react-native-gesture-handler';
-import {
-  DATE_AXIS_HEIGHT,
-  DateAxis,
-  useChartFontSize,
-  useLayoutSize,
-} from '@/src/components/chart';
+import { DATE_AXIS_HEIGHT, DateAxis, useChartFontSize } from '@/src/components/chart';
 import { createLatestViewport, createTimeScale } from '@/src/components/chart/viewport';
 import type { CandleSet } from '@/src/domain';
 import { buildChartModel, computeAxisWidth } from '@/src/features/charts';
 import { useTranslator } from '@/src/i18n';
-import { SPACE } from '@/src/theme';
 import {
   getCrosshairIndex,
   reduceNavigation,
@@ -30,6 +24,8 @@ import { useNavigationGestures } from './useNavigationGestures';
 interface InteractiveChartProps extends ChartSelection {
   code: string;
   candleSet: CandleSet;
+  width: number;
+  height: number;
   arrangement: PaneArrangement;
   onArrange(arrangement: PaneArrangement): void;
 }
@@ -40,12 +36,13 @@ export function InteractiveChart({
   candleSet,
   timeframe,
   indicatorIds,
+  width,
+  height,
   arrangement,
   onArrange,
 }: InteractiveChartProps): ReactNode {
   const translator = useTranslator();
   const fontSize = useChartFontSize();
-  const { width, height, onLayout } = useLayoutSize();
   const history = useCandleHistory(code, candleSet, timeframe);
   const { candles, requestHistory } = history;
   const { panes, legend, futureCount, slotCount } = useMemo(
@@ -72,7 +69,7 @@ export function InteractiveChart({
   }, [needsHistory, requestHistory]);
 
   return (
-    <View testID="chart-area" style={styles.area} onLayout={onLayout}>
+    <>
       <GestureDetector gesture={composedGesture}>
         <View collapsable={false}>
           <SharedLayoutContext value={layout}>
@@ -99,10 +96,6 @@ export function InteractiveChart({
           {...layout}
         />
       )}
-    </View>
+    </>
   );
 }
-
-const styles = StyleSheet.create({
-  area: { flex: 1, marginLeft: SPACE.lg, overflow: 'hidden' },
-});

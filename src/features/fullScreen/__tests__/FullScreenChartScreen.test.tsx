@@ -1,10 +1,12 @@
 import { fireEvent, screen, within } from '@testing-library/react-native';
 import { createIndicator } from '@/src/domain';
+import { createCandlesFromCloses } from '@/src/features/charts/__tests__/extremeSeries';
 import { formatDate, formatNumber, formatPrice, formatVolume } from '@/src/i18n';
 import { fireGesture, fireLayout } from '@/test/gestures';
 import {
   advanceTimers,
   createCandles,
+  createMarketServices,
   pressControl,
   renderSubscribedApp,
   reopenApp,
@@ -240,6 +242,12 @@ describe('selection', () => {
     ).toBeOnTheScreen();
   });
 
+  test('the switcher keeps the measured size of the chart', async () => {
+    await openChart();
+    await pressControl('주봉', 'radio');
+    expect(screen.getByTestId('price-pane')).toHaveStyle({ height: 300 });
+  });
+
   test('the sheet adds and removes panes', async () => {
     await openChart('?indicator=rsi');
     await pressControl('지표 선택');
@@ -256,5 +264,13 @@ describe('selection', () => {
   test('an indicator with too few candles is named', async () => {
     await openChart('?indicator=sma200&timeframe=M');
     expect(screen.getByText('데이터 부족: 200일선 돌파')).toBeOnTheScreen();
+  });
+
+  test('an indicator whose vote is 0 under low volatility is named', async () => {
+    const services = createMarketServices();
+    const closes = Array.from({ length: 300 }, (_, index) => 1_000_000 + 100 * index);
+    services.backend.setStock(SAMSUNG, createCandlesFromCloses(closes));
+    await renderSubscribedApp('/stock/005930/chart?indicator=rsi', services);
+    expect(screen.getByText('가격 변동이 거의 없어 0점: 거래량')).toBeOnTheScreen();
   });
 });
