@@ -2,7 +2,7 @@ import type { IndicatorVote } from '@/src/domain';
 import { formatNumber, formatPrice, formatSignedNumber } from './numberFormats';
 import type { MessageKey, Translator } from './translator';
 
-export interface Rationale {
+interface Rationale {
   /** What happened, in everyday words: `최근 많이 내렸어요`. */
   meaning: string;
   /** The timeframe and the figure: `일봉 RSI 24`. */

@@ -7,13 +7,13 @@ import { Indicator } from './Indicator';
 /** 1 is bullish and reads lows; -1 is bearish and reads highs. */
 type DivergenceDirection = 1 | -1;
 
-export interface Pivot {
+interface Pivot {
   index: number;
   price: number;
   rsi: number;
 }
 
-export interface DivergenceLine {
+interface DivergenceLine {
   direction: DivergenceDirection;
   start: Pivot;
   end: Pivot;

@@ -4,7 +4,7 @@ import { Oscillator } from './Oscillator';
 const CANDLES_PER_ATR = 5;
 const DEGREES_PER_RADIAN = 180 / Math.PI;
 
-export interface RegressionLine {
+interface RegressionLine {
   startIndex: number;
   startPrice: number;
   endIndex: number;

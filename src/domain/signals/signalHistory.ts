@@ -9,7 +9,7 @@ import { createStageTracker } from './stageTracker';
 /** The number of days replayed between two yields: 1 to 2 ms without a JIT. */
 const DAYS_PER_STEP = 10;
 
-export interface CachedSignalHistory {
+interface CachedSignalHistory {
   events: SignalEvent[];
   /** `events` is complete from this date on; null if the cache is too short for any day. */
   startDate: string | null;

@@ -3,7 +3,7 @@ import { listSpecialListings, type Analysis, type SpecialListing, type Stock } f
 type StalenessCause = 'delisted' | 'failed' | 'halted' | 'lagging' | 'notTraded';
 
 /** A reason to read the badge with care. */
-export type Caution = StalenessCause | SpecialListing | 'lowVolatility';
+type Caution = StalenessCause | SpecialListing | 'lowVolatility';
 
 interface CautionSource {
   stock: Stock;

@@ -2,7 +2,6 @@ import { defineMessages } from '../defineMessages';
 
 export const detail = defineMessages({
   ko: {
-    title: '종목 상세',
     marketCap: '시가총액 %{amount}',
     priceBasis: '최종가에는 애프터마켓 거래가 포함될 수 있어 증권사 앱의 가격과 다를 수 있어요.',
     unavailableBody: '종목 코드와 인터넷 연결을 확인하고 다시 시도해 주세요.',
@@ -50,7 +49,6 @@ export const detail = defineMessages({
     },
   },
   en: {
-    title: 'Stock Detail',
     marketCap: 'Market cap %{amount}',
     priceBasis:
       'The last price can include after-market trades, so it can differ from your broker’s close.',
@@ -101,7 +99,6 @@ export const detail = defineMessages({
     },
   },
   ja: {
-    title: '銘柄詳細',
     marketCap: '時価総額 %{amount}',
     priceBasis:
       '最終価格には時間外取引が含まれることがあり、証券会社の終値と異なる場合があります。',
@@ -149,7 +146,6 @@ export const detail = defineMessages({
     },
   },
   zh: {
-    title: '个股详情',
     marketCap: '市值 %{amount}',
     priceBasis: '最终价可能包含盘后交易，因此可能与券商的收盘价不同。',
     unavailableBody: '请检查股票代码和网络连接后重试。',
