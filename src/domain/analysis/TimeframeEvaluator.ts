@@ -40,12 +40,13 @@ export class TimeframeEvaluator {
     for (let index = 0; index < indicatorsWithColumns.length; index++) {
       indicatorsWithColumns[index].updateColumns?.(startIndex);
     }
-    const isAppended = series.candles.length - 1 > this.lastIndex;
-    this.lastIndex = series.candles.length - 1;
+    const candleCount = series.candles.length;
+    const isAppended = candleCount - 1 > this.lastIndex;
+    this.lastIndex = candleCount - 1;
     this.lowVolatility = detectLowVolatility(series.closes);
     if (isAppended && this.availableIndicators.length < indicators.length) {
-      this.availableIndicators = indicators.filter((indicator) =>
-        indicator.hasVote(this.lastIndex),
+      this.availableIndicators = indicators.filter(
+        (indicator) => indicator.minimumCandleCount <= candleCount,
       );
     }
   }

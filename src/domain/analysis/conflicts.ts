@@ -1,4 +1,5 @@
 import type { Timeframe } from '../candles/candle';
+import { mapTimeframes } from '../candles/candleSet';
 import {
   INDICATOR_IDS,
   STAGES,
@@ -6,7 +7,7 @@ import {
   type IndicatorId,
   type TimeframePair,
 } from './analysis';
-import { getStage } from './scores';
+import { getOptionalStage } from './scores';
 
 const MIN_CONFLICT_DISTANCE = 3;
 
@@ -25,10 +26,11 @@ export interface IndicatorConflict {
 
 /** Returns the pairs of timeframes whose stages are 3 or more bands apart. */
 export function findConflicts(scores: Record<Timeframe, number | null>): TimeframePair[] {
+  const stages = mapTimeframes((timeframe) => getOptionalStage(scores[timeframe]));
   return (Object.keys(PAIR_TIMEFRAMES) as TimeframePair[]).filter((pair) => {
-    const [left, right] = PAIR_TIMEFRAMES[pair].map((timeframe) => scores[timeframe]);
+    const [left, right] = PAIR_TIMEFRAMES[pair].map((timeframe) => stages[timeframe]);
     if (left === null || right === null) return false;
-    const distance = STAGES.indexOf(getStage(left)) - STAGES.indexOf(getStage(right));
+    const distance = STAGES.indexOf(left) - STAGES.indexOf(right);
     return Math.abs(distance) >= MIN_CONFLICT_DISTANCE;
   });
 }

@@ -35,7 +35,7 @@ export abstract class Indicator {
     return {};
   }
 
-  hasVote(index: number): boolean {
+  protected hasVote(index: number): boolean {
     return this.series.hasWindow(index, this.minimumCandleCount);
   }
 

@@ -2,12 +2,6 @@ import type { Vote } from '../analysis/analysis';
 import { compareNumbers } from './compareNumbers';
 import { Indicator } from './Indicator';
 
-/** Returns the weight of an EMA's input. That of the first `period` inputs gives their mean. */
-function getEmaWeight(inputIndex: number, period: number): number {
-  if (inputIndex < 0) return 0;
-  return inputIndex < period ? 1 / (inputIndex + 1) : 2 / (period + 1);
-}
-
 /** EMA 12 minus EMA 26. It gets ±1 for its side of zero, and ±1 for its side of the signal line. */
 export class Macd extends Indicator {
   readonly id = 'macd';
@@ -24,25 +18,23 @@ export class Macd extends Indicator {
     const { fastPeriod, slowPeriod, signalPeriod, fastEmas, slowEmas, signals } = this;
     const { closes } = this.series;
     const candleCount = closes.length;
-    const warmUpCount = this.minimumCandleCount;
+    const fastDivisor = (fastPeriod + 1) / 2;
+    const slowDivisor = (slowPeriod + 1) / 2;
+    const signalDivisor = (signalPeriod + 1) / 2;
 
     let fast = startIndex > 0 ? fastEmas[startIndex - 1] : 0;
     let slow = startIndex > 0 ? slowEmas[startIndex - 1] : 0;
     let signal = startIndex > 0 ? signals[startIndex - 1] : 0;
-    let fastWeight = 0;
-    let slowWeight = 0;
-    let signalWeight = 0;
     for (let index = startIndex; index < candleCount; index++) {
-      // The weights are constant after the warm-up.
-      if (index <= warmUpCount || index === startIndex) {
-        fastWeight = getEmaWeight(index, fastPeriod);
-        slowWeight = getEmaWeight(index, slowPeriod);
-        signalWeight = getEmaWeight(index - (slowPeriod - 1), signalPeriod);
-      }
       const close = closes[index];
-      fast += (close - fast) * fastWeight;
-      slow += (close - slow) * slowWeight;
-      signal += (fast - slow - signal) * signalWeight;
+      // Dividing by the input count makes an EMA start as the simple mean.
+      fast += (close - fast) / (index < fastPeriod ? index + 1 : fastDivisor);
+      slow += (close - slow) / (index < slowPeriod ? index + 1 : slowDivisor);
+      const valueCount = index - slowPeriod + 2;
+      if (valueCount > 0) {
+        signal +=
+          (fast - slow - signal) / (valueCount <= signalPeriod ? valueCount : signalDivisor);
+      }
       fastEmas[index] = fast;
       slowEmas[index] = slow;
       signals[index] = signal;
