@@ -1,4 +1,4 @@
-import { roundCoordinate, STEPS_PER_DP } from './shapes';
+import { STEPS_PER_DP } from './shapes';
 
 /** By step count. Without a JIT, converting fractions to strings is the largest cost of a frame. */
 const coordinateTexts: string[] = [];
@@ -13,13 +13,11 @@ export interface ValueScale {
 export function createValueScale(values: number[], top: number, bottom: number): ValueScale {
   const min = values.length > 0 ? Math.min(...values) : 0;
   const span = Math.max(...values) - min;
-  const minY = span > 0 ? bottom : (top + bottom) / 2;
-  const unitHeight = span > 0 ? (bottom - top) / span : 0;
-  return {
-    getY: (value) => roundCoordinate(minY - (value - min) * unitHeight),
-    formatY(value) {
-      const stepCount = Math.round((minY - (value - min) * unitHeight) * STEPS_PER_DP);
-      return (coordinateTexts[stepCount] ??= String(stepCount / STEPS_PER_DP));
-    },
-  };
+  const baseStepCount = STEPS_PER_DP * (span > 0 ? bottom : (top + bottom) / 2);
+  const stepsPerUnit = span > 0 ? (STEPS_PER_DP * (bottom - top)) / span : 0;
+  function formatY(value: number): string {
+    const stepCount = Math.round(baseStepCount - (value - min) * stepsPerUnit);
+    return (coordinateTexts[stepCount] ??= String(stepCount / STEPS_PER_DP));
+  }
+  return { formatY, getY: (value) => Number(formatY(value)) };
 }
