@@ -146,7 +146,7 @@ test('10. the split stops at 10% and a double tap maximises the price pane', asy
   await renderSubscribedApp('/stock/005930/chart');
   await fireLayout('chart-area', { width: 360, height: 500 });
   await fireGesture('divider-drag', { translationY: 0 }, { translationY: -2000 });
-  expect(screen.getByRole('slider')).toHaveAccessibilityValue({ now: 10 });
+  expect(screen.getByRole('adjustable')).toHaveAccessibilityValue({ now: 10 });
 
   await fireGesture('price-pane-double-tap', {});
   expect(screen.getAllByTestId(/-pane$/)).toHaveLength(1);

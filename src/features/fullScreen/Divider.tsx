@@ -35,7 +35,6 @@ export function Divider({
       onChange(moveSplit(dragStartPercent ?? splitPercent, translationY, chartHeight)),
     onFinalize: () => setDragStartPercent(null),
   });
-  // iOS gives the slider role no adjustable trait, so VoiceOver lists these by their labels.
   const actions = {
     increment: () => onChange(clampSplit(splitPercent + SPLIT_PERCENT.step)),
     decrement: () => onChange(clampSplit(splitPercent - SPLIT_PERCENT.step)),
@@ -46,7 +45,8 @@ export function Divider({
     <GestureDetector gesture={dragGesture}>
       <NativeView
         accessible
-        role="slider"
+        // On iOS, role="slider" does not set the adjustable trait.
+        accessibilityRole="adjustable"
         aria-label={translator.translate('chart.divider')}
         aria-valuemin={SPLIT_PERCENT.min}
         aria-valuemax={SPLIT_PERCENT.max}

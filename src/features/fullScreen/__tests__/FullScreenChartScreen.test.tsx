@@ -103,7 +103,7 @@ describe('gestures', () => {
   ])('a divider drag of %d dp sets the split to %d', async (translationY, expectedPercent) => {
     await openChart();
     await fireGesture('divider-drag', { translationY: 0 }, { translationY });
-    expect(screen.getByRole('slider')).toHaveAccessibilityValue({
+    expect(screen.getByRole('adjustable')).toHaveAccessibilityValue({
       min: 10,
       max: 90,
       now: expectedPercent,
@@ -125,7 +125,7 @@ describe('gestures', () => {
 
       await fireGesture(`${paneId}-pane-double-tap`, {});
       expect(screen.getAllByTestId(/-pane$/)).toHaveLength(3);
-      expect(screen.getByRole('slider')).toHaveAccessibilityValue({ now: 60 });
+      expect(screen.getByRole('adjustable')).toHaveAccessibilityValue({ now: 60 });
     },
   );
 });
@@ -159,10 +159,10 @@ describe('accessibility actions', () => {
 
   test('move the divider', async () => {
     await openChart();
-    await fireAction('increment', screen.getByRole('slider'));
-    expect(screen.getByRole('slider')).toHaveAccessibilityValue({ now: 70 });
-    await fireAction('decrement', screen.getByRole('slider'));
-    expect(screen.getByRole('slider')).toHaveAccessibilityValue({ now: 60 });
+    await fireAction('increment', screen.getByRole('adjustable'));
+    expect(screen.getByRole('adjustable')).toHaveAccessibilityValue({ now: 70 });
+    await fireAction('decrement', screen.getByRole('adjustable'));
+    expect(screen.getByRole('adjustable')).toHaveAccessibilityValue({ now: 60 });
   });
 
   test('maximise and restore a pane', async () => {
