@@ -1,5 +1,6 @@
 export * from './alertText';
 export * from './dateFormats';
+export * from './drawdownText';
 export * from './formatScore';
 export * from './LanguageProvider';
 export * from './numberFormats';

@@ -2,13 +2,7 @@ import { View } from '@tamagui/core';
 import type { ReactNode } from 'react';
 import { AppText, Section } from '@/src/components';
 import type { Analysis } from '@/src/domain';
-import {
-  formatNumber,
-  formatPrice,
-  formatYearMonth,
-  useTranslator,
-  type MessageKey,
-} from '@/src/i18n';
+import { describeDrawdown, formatPrice, formatYearMonth, useTranslator } from '@/src/i18n';
 import { getChangeColor } from '@/src/theme';
 
 interface DrawdownSectionProps {
@@ -17,20 +11,15 @@ interface DrawdownSectionProps {
   historyStartDate: string;
 }
 
-function getDrawdownKey(drawdownPct: number): MessageKey {
-  if (drawdownPct === 0) return 'detail.zeroDrawdown';
-  // A close is always positive, so 100 results only from rounding.
-  return drawdownPct === 100 ? 'detail.nearTotalDrawdown' : 'detail.drawdown';
-}
-
 export function DrawdownSection({ analysis, historyStartDate }: DrawdownSectionProps): ReactNode {
-  const { language, translate } = useTranslator();
+  const translator = useTranslator();
+  const { language, translate } = translator;
   const { drawdownPct, peak } = analysis;
   return (
     <Section title={translate('detail.humanIndicator')}>
       <View gap="xs">
         <AppText variant="title" weight="bold" color={getChangeColor(-drawdownPct)}>
-          {translate(getDrawdownKey(drawdownPct), { percent: formatNumber(drawdownPct, 1) })}
+          {describeDrawdown(drawdownPct, 'detail', translator)}
         </AppText>
         <AppText color="secondaryText">
           {translate('detail.peak', {

@@ -1,5 +1,5 @@
 import { getTimeframeStage, rankRationale, type Analysis, type Timeframe } from '@/src/domain';
-import { describeVote, formatNumber, type Translator } from '@/src/i18n';
+import { describeDrawdown, describeVote, type Translator } from '@/src/i18n';
 
 const SPOKEN_REASON_COUNT = 3;
 
@@ -23,7 +23,7 @@ export function buildVoiceScript(
       W: getStageName('W'),
       M: getStageName('M'),
     }),
-    translate('voice.drawdown', { percent: formatNumber(analysis.drawdownPct, 1) }),
+    describeDrawdown(analysis.drawdownPct, 'voice', translator),
     ...rankRationale(analysis)
       .slice(0, SPOKEN_REASON_COUNT)
       .map((vote) =>

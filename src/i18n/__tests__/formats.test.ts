@@ -1,4 +1,5 @@
 import { formatDate, formatMonthDay, formatYearMonth } from '../dateFormats';
+import { describeDrawdown } from '../drawdownText';
 import { formatScore } from '../formatScore';
 import { formatMarketCap, formatPercentChange, formatPrice, formatVolume } from '../numberFormats';
 import { describeChange, formatQuoteTime } from '../quoteText';
@@ -62,4 +63,12 @@ test.each([
   [{ date: '2027-01-06', time: '14:05', session: 'REGULAR' }, '1월 6일 장중 14:05 기준'],
 ])('on 2027-01-07 the quote %j reads %s', (quote, expected) => {
   expect(formatQuoteTime(quote, '2027-01-07', korean)).toBe(expected);
+});
+
+test.each([
+  [0, '지금까지의 최고가 수준이에요.'],
+  [23.4, '고점 대비 23.4% 하락했어요.'],
+  [100, '고점 대비 99.9% 넘게 하락했어요.'],
+])('a drawdown of %p is spoken as %s', (drawdownPct, expected) => {
+  expect(describeDrawdown(drawdownPct, 'voice', korean)).toBe(expected);
 });

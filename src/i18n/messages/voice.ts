@@ -9,6 +9,8 @@ export const voice = defineMessages({
     noStage: '%{name}, 데이터가 부족해 아직 표정이 없어요.',
     timeframes: '일봉은 %{D}, 주봉은 %{W}, 월봉은 %{M} 상태예요.',
     drawdown: '고점 대비 %{percent}% 하락했어요.',
+    zeroDrawdown: '지금까지의 최고가 수준이에요.',
+    nearTotalDrawdown: '고점 대비 99.9% 넘게 하락했어요.',
     reason: '%{meaning}.',
   },
   en: {
@@ -19,6 +21,8 @@ export const voice = defineMessages({
     noStage: '%{name} has too little history for a badge.',
     timeframes: 'Daily: %{D}. Weekly: %{W}. Monthly: %{M}.',
     drawdown: 'It is %{percent}% below its peak.',
+    zeroDrawdown: 'It is at its highest so far.',
+    nearTotalDrawdown: 'It is over 99.9% below its peak.',
     reason: '%{meaning}.',
   },
   ja: {
@@ -29,6 +33,8 @@ export const voice = defineMessages({
     noStage: '%{name}はデータ不足のため、まだ表情がありません。',
     timeframes: '日足は%{D}、週足は%{W}、月足は%{M}です。',
     drawdown: '高値から%{percent}%下落しています。',
+    zeroDrawdown: 'これまでの最高値圏にあります。',
+    nearTotalDrawdown: '高値から99.9%を超えて下落しています。',
     reason: '%{meaning}。',
   },
   zh: {
@@ -39,6 +45,8 @@ export const voice = defineMessages({
     noStage: '%{name}的历史数据不足，暂无表情。',
     timeframes: '日线%{D}，周线%{W}，月线%{M}。',
     drawdown: '距高点下跌%{percent}%。',
+    zeroDrawdown: '目前处于迄今最高水平。',
+    nearTotalDrawdown: '距高点下跌超过99.9%。',
     reason: '%{meaning}。',
   },
 });
