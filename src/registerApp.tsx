@@ -17,10 +17,7 @@ interface AppOptions {
 export function registerApp(services: Services, { Overlay }: AppOptions = {}): void {
   const store = createAppStore(services);
 
-  services.backgroundScheduler.registerTask(async () => {
-    await store.getState().loadStoredData();
-    await store.getState().refreshData();
-  });
+  services.backgroundScheduler.registerTask(store.getState().refreshData);
 
   // LaunchGate hides the splash screen.
   void SplashScreen.preventAutoHideAsync();

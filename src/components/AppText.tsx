@@ -3,6 +3,7 @@ import type { ReactNode } from 'react';
 import { useTranslator } from '@/src/i18n';
 import {
   FONT_WEIGHTS,
+  needsSystemFont,
   TEXT_STYLES,
   type ColorName,
   type FontWeight,
@@ -31,11 +32,10 @@ export function AppText({
   ...textProps
 }: AppTextProps): ReactNode {
   const { language } = useTranslator();
-  // Pretendard has one family for each weight, and no Chinese characters.
-  const font =
-    language === 'ja' || language === 'zh'
-      ? ({ fontFamily: 'system', fontWeight: FONT_WEIGHTS[weight] } as const)
-      : { fontFamily: weight };
+  // Pretendard has one family for each weight.
+  const font = needsSystemFont(language)
+    ? ({ fontFamily: 'system', fontWeight: FONT_WEIGHTS[weight] } as const)
+    : { fontFamily: weight };
   return (
     <Text
       {...font}

@@ -46,6 +46,11 @@ export function formatPercentChange(percent: number): string {
   return `${formatSignedNumber(percent, 2)}%`;
 }
 
+/** MACD is in won, so a low-priced stock needs decimals. */
+export function formatMacd(value: number): string {
+  return formatSignedNumber(value, value !== 0 && Math.abs(value) < 10 ? 2 : 0);
+}
+
 function addWonUnit(amount: string, language: Language): string {
   return language === 'en' ? `₩${amount}` : `${amount}${WON_SUFFIXES[language]}`;
 }

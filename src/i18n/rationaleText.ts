@@ -1,5 +1,5 @@
 import type { IndicatorVote } from '@/src/domain';
-import { formatNumber, formatPrice, formatSignedNumber } from './numberFormats';
+import { formatMacd, formatNumber, formatPrice, formatSignedNumber } from './numberFormats';
 import type { MessageKey, Translator } from './translator';
 
 interface Rationale {
@@ -28,9 +28,7 @@ function formatFigure(indicatorVote: IndicatorVote, translator: Translator): str
     case 'stochasticHeatmap':
       return translate(`figure.${indicatorId}`, { value: formatNumber(value) });
     case 'macd':
-      return translate('figure.macd', {
-        value: formatSignedNumber(value, Math.abs(value) < 10 ? 2 : 0),
-      });
+      return translate('figure.macd', { value: formatMacd(value) });
     case 'movingAverages':
       return translate(vote < 0 ? 'figure.belowAverages' : 'figure.aboveAverages', params);
     case 'movingAverageCross':

@@ -1,4 +1,4 @@
-import type { Stage, VoteDirection } from '@/src/domain';
+import { getStage, type Stage, type Vote, type VoteDirection } from '@/src/domain';
 
 const lightColors = {
   canvas: '#F7F7F4',
@@ -84,6 +84,11 @@ export const STAGE_COLORS: Record<Stage, SurfaceColors> = {
 };
 
 export const GREY_COLORS: SurfaceColors = { surface: 'raised', text: 'secondaryText' };
+
+/** A vote has the colours of the stage of an equal score; 0 and a missing vote are grey. */
+export function getVoteColors(vote: Vote | undefined): SurfaceColors {
+  return vote ? STAGE_COLORS[getStage(vote)] : GREY_COLORS;
+}
 
 export const DIRECTION_COLORS: Record<VoteDirection, ColorName> = {
   fear: 'fall',

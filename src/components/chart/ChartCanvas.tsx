@@ -2,7 +2,13 @@ import type { ReactNode } from 'react';
 import { useWindowDimensions } from 'react-native';
 import Svg, { Path, Text } from 'react-native-svg';
 import { useTranslator } from '@/src/i18n';
-import { COMPACT_FONT_SCALE_LIMIT, FONT_WEIGHTS, TEXT_STYLES, useColors } from '@/src/theme';
+import {
+  COMPACT_FONT_SCALE_LIMIT,
+  FONT_WEIGHTS,
+  needsSystemFont,
+  TEXT_STYLES,
+  useColors,
+} from '@/src/theme';
 import type { Shape } from './shapes';
 
 const DASH_PATTERN = [3, 3];
@@ -33,7 +39,7 @@ interface ShapeListProps {
 export function ShapeList({ shapes, fontSize }: ShapeListProps): ReactNode {
   const colors = useColors();
   const { language } = useTranslator();
-  const fonts = language === 'ja' || language === 'zh' ? SYSTEM_FONTS : PRETENDARD_FONTS;
+  const fonts = needsSystemFont(language) ? SYSTEM_FONTS : PRETENDARD_FONTS;
   return shapes.map((shape, index) =>
     'text' in shape ? (
       <Text

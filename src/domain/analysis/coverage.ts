@@ -1,5 +1,5 @@
 import { sum } from 'd3-array';
-import type { Candle, CandleSet } from '../candles/candle';
+import type { Candle, CandleSet, Timeframe } from '../candles/candle';
 import { countCandlesBefore } from '../candles/periods';
 import { compareNumbers } from '../indicators/compareNumbers';
 
@@ -10,10 +10,14 @@ function sumVolume(candles: Candle[]): number {
   return sum(candles, (candle) => candle.volume);
 }
 
+/** Every candle has volume and M is never trimmed, so a lower total means missing older candles. */
+export function hasOlderHistory(candleSet: CandleSet, timeframe: Timeframe): boolean {
+  return compareNumbers(sumVolume(candleSet[timeframe]), sumVolume(candleSet.M)) !== 0;
+}
+
 function findTimeframeStartIndex(candleSet: CandleSet, timeframe: 'D' | 'W'): number {
   const candles = candleSet[timeframe];
-  // Every candle has volume and M is never trimmed, so equal totals mean the whole history.
-  if (compareNumbers(sumVolume(candles), sumVolume(candleSet.M)) === 0) return 0;
+  if (!hasOlderHistory(candleSet, timeframe)) return 0;
   if (candles.length < REQUIRED_CANDLE_COUNT) return candleSet.D.length;
   return countCandlesBefore(candleSet.D, candles[REQUIRED_CANDLE_COUNT - 1].date, timeframe);
 }

@@ -1,6 +1,7 @@
 export * from './analysis';
 export { analyzeStock } from './analyzeStock';
 export { listIndicatorConflicts, type IndicatorConflict } from './conflicts';
+export { hasOlderHistory } from './coverage';
 export { getFirstBadgeMonth } from './firstBadgeMonth';
 export { getPastStages, type PastStages } from './pastStages';
 export {

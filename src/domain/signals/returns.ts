@@ -1,4 +1,4 @@
-import { median } from 'd3-array';
+import { quantileSorted } from 'd3-array';
 import type { Candle } from '../candles/candle';
 import type { SignalEvent } from './signalEvent';
 
@@ -29,8 +29,9 @@ export function computeReturn(
 }
 
 function computeStatistics(returns: (number | null)[]): ReturnStatistics {
-  const sample = returns.filter((value) => value !== null);
-  return { median: median(sample) ?? null, sampleSize: sample.length };
+  // A typed array sorts natively, which without a JIT is faster than d3's `median`.
+  const sample = new Float64Array(returns.filter((value) => value !== null)).sort();
+  return { median: quantileSorted(Array.from(sample), 0.5) ?? null, sampleSize: sample.length };
 }
 
 /** Compares the returns after `events` with those after every day. Pending returns are excluded. */

@@ -1,13 +1,13 @@
 import { View } from '@tamagui/core';
 import type { ReactNode } from 'react';
 import { AppText } from '@/src/components';
-import { getStage, type Vote } from '@/src/domain';
+import type { Vote } from '@/src/domain';
 import { formatSignedNumber, UNKNOWN_VALUE } from '@/src/i18n';
-import { COMPACT_FONT_SCALE_LIMIT, GREY_COLORS, STAGE_COLORS } from '@/src/theme';
+import { COMPACT_FONT_SCALE_LIMIT, getVoteColors } from '@/src/theme';
 
-/** One vote, coloured like the stage of an equal score. Without `vote`, a dash. */
+/** One vote, or a dash without `vote`. */
 export function VoteMark({ vote }: { vote: Vote | undefined }): ReactNode {
-  const colors = vote ? STAGE_COLORS[getStage(vote)] : GREY_COLORS;
+  const colors = getVoteColors(vote);
   return (
     <View
       width={36}

@@ -1,16 +1,9 @@
-import { sum } from 'd3-array';
-import type { Candle, CandleSet, Timeframe } from '@/src/domain';
+import type { Candle } from '@/src/domain';
 
 /** The longest average needs the 200 candles before the first visible one; the rest is a margin. */
 export const PREFETCH_CANDLE_COUNT = 220;
 /** The state of the request covers part of the chart, so it appears only this near the oldest candle. */
 export const STATUS_CANDLE_COUNT = 30;
-
-/** Monthly candles are never trimmed, so a timeframe with less total volume lacks older candles. */
-export function hasOlderHistory(candleSet: CandleSet, timeframe: Timeframe): boolean {
-  const getVolume = ({ volume }: Candle): number => volume;
-  return sum(candleSet[timeframe], getVolume) < sum(candleSet.M, getVolume);
-}
 
 /**
  * Returns `recentCandles`, from which the votes come, after the older part of `history`. If the two

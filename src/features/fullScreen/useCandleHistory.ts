@@ -1,8 +1,8 @@
 import { useQuery } from '@tanstack/react-query';
 import { useCallback, useMemo, useState } from 'react';
-import type { Candle, CandleSet, Timeframe } from '@/src/domain';
+import { hasOlderHistory, type Candle, type CandleSet, type Timeframe } from '@/src/domain';
 import { useApiClient } from '@/src/store';
-import { hasOlderHistory, prependHistory } from './olderHistory';
+import { prependHistory } from './olderHistory';
 
 export interface CandleHistory {
   candles: Candle[];

@@ -4,7 +4,6 @@ import { ShapeList } from '@/src/components/chart';
 import { buildPolylinePath, type Point, type Shape } from '@/src/components/chart/shapes';
 import { createValueScale } from '@/src/components/chart/valueScale';
 import {
-  getStage,
   getTimeframeStage,
   INDICATOR_IDS,
   listIndicatorConflicts,
@@ -15,7 +14,14 @@ import {
   type Vote,
 } from '@/src/domain';
 import { formatSignedNumber, UNKNOWN_VALUE, useTranslator, type Translator } from '@/src/i18n';
-import { GREY_COLORS, RADIUS, STAGE_COLORS, TEXT_STYLES, useColors } from '@/src/theme';
+import {
+  getVoteColors,
+  GREY_COLORS,
+  RADIUS,
+  STAGE_COLORS,
+  TEXT_STYLES,
+  useColors,
+} from '@/src/theme';
 import { LAYER_SIZE } from './camera';
 
 const CLOSE_COUNT = 60;
@@ -95,7 +101,7 @@ export const Layer = memo(function Layer({ analysis, timeframe, candles }: Layer
       {INDICATOR_IDS.map((indicatorId, index) => {
         const { x, y } = getCellCenter(indicatorId);
         const vote = findVote(analysis, timeframe, indicatorId);
-        const cellColors = vote ? STAGE_COLORS[getStage(vote)] : GREY_COLORS;
+        const cellColors = getVoteColors(vote);
         const isConflicting = conflictingIds.includes(indicatorId);
         const labels: Shape[] = [
           {

@@ -1,7 +1,7 @@
 import { createBarSeries, type Series, type ValueReader } from '@/src/components/chart/series';
 import { buildRectanglePath, type Shape } from '@/src/components/chart/shapes';
 import { createIndicator, type VoteScale } from '@/src/domain';
-import { formatNumber, formatSignedNumber } from '@/src/i18n';
+import { formatMacd, formatNumber, formatSignedNumber } from '@/src/i18n';
 import { getChangeColor } from '@/src/theme/colors';
 import {
   createLineGroup,
@@ -83,10 +83,6 @@ export function createRsiChart({ candles }: ChartContext): IndicatorChart {
       color: 'chartPurple',
     }),
   };
-}
-
-function formatMacd(value: number): string {
-  return formatSignedNumber(value, value !== 0 && Math.abs(value) < 10 ? 2 : 0);
 }
 
 export function createMacdChart({ candles, translate }: ChartContext): IndicatorChart {

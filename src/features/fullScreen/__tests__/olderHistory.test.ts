@@ -1,6 +1,6 @@
 import { generateCandles } from '@/dev/market/generateCandles';
-import { buildCandleSet, TIMEFRAMES, trimCandleSet } from '@/src/domain';
-import { hasOlderHistory, prependHistory } from '../olderHistory';
+import { buildCandleSet, hasOlderHistory, TIMEFRAMES, trimCandleSet } from '@/src/domain';
+import { prependHistory } from '../olderHistory';
 
 const HISTORY = generateCandles({ seed: 1, candleCount: 2000, endDate: '2026-11-06' });
 
