@@ -23,6 +23,12 @@
       [inert] {
         visibility: hidden;
       }
+      /* A covered screen keeps its layout, as on a phone. FlashList would otherwise measure
+         every row as 0 high and mount them all. */
+      #root [style*='display: none'] {
+        display: flex !important;
+        visibility: hidden;
+      }
       button {
         text-align: left;
       }
