@@ -28,6 +28,7 @@ export function AlertBanner(): ReactNode {
               key={alert.code}
               label={describeFearAlert(alert, translator)}
               onPress={() => openStock(alert.code)}
+              paddingVertical="sm"
               borderRadius="field"
             >
               <Row gap="sm">

@@ -1,5 +1,6 @@
 import { View } from '@tamagui/core';
 import type { ReactNode } from 'react';
+import { ScrollView } from 'react-native';
 import { Screen, ScreenHeader } from '@/src/components';
 import {
   AnalysisPlaceholder,
@@ -30,12 +31,12 @@ export function DetailScreen({ code }: { code: string }): ReactNode {
       {result.status === 'ready' ? (
         <DetailContent stock={stock} analysis={result.analysis} candleSet={result.candleSet} />
       ) : (
-        <>
+        <ScrollView>
           <View paddingHorizontal="lg" paddingTop="xs">
             {stock && <StockPrice stock={stock} />}
           </View>
           <AnalysisPlaceholder result={result} />
-        </>
+        </ScrollView>
       )}
       <Subtitles playback={voicePlayer.playback} />
     </Screen>

@@ -3,19 +3,27 @@ import { useState, type ReactNode } from 'react';
 import { AppText, Card, Icon, Row, StageFace, Touchable } from '@/src/components';
 import { getStage } from '@/src/domain';
 import { formatScore, useTranslator } from '@/src/i18n';
-import { COMPACT_FONT_SCALE_LIMIT, STAGE_COLORS } from '@/src/theme';
+import { COMPACT_FONT_SCALE_LIMIT, STAGE_COLORS, useIsLargeText } from '@/src/theme';
 import { ScoreScale } from './ScoreScale';
 import { ScoreSheet } from './ScoreSheet';
 
 /** The large badge, with the combined `score` on the six-band scale. */
 export function StageCard({ score }: { score: number }): ReactNode {
   const { translate } = useTranslator();
+  const isLargeText = useIsLargeText();
   const [isSheetOpen, setIsSheetOpen] = useState(false);
+  const textAlign = isLargeText ? 'center' : 'left';
   const stage = getStage(score);
   const scoreText = translate('detail.score', { score: formatScore(score) });
   return (
     <Card gap={0} paddingBottom="xs">
-      <Row gap="lg" marginBottom="xl">
+      <View
+        flexDirection={isLargeText ? 'column' : 'row'}
+        alignItems="center"
+        columnGap="lg"
+        rowGap="sm"
+        marginBottom="xl"
+      >
         <View
           width={88}
           height={88}
@@ -26,18 +34,21 @@ export function StageCard({ score }: { score: number }): ReactNode {
         >
           <StageFace stage={stage} size={52} />
         </View>
-        <View flex={1} gap={2}>
+        <View flexShrink={1} gap={2}>
           <AppText
             role="heading"
             variant="hero"
             weight="bold"
+            textAlign={textAlign}
             maxFontSizeMultiplier={COMPACT_FONT_SCALE_LIMIT}
           >
             {translate(`stage.name.${stage}`)}
           </AppText>
-          <AppText color="secondaryText">{translate(`stage.summary.${stage}`)}</AppText>
+          <AppText color="secondaryText" textAlign={textAlign}>
+            {translate(`stage.summary.${stage}`)}
+          </AppText>
         </View>
-      </Row>
+      </View>
       <ScoreScale score={score} />
       <Touchable
         label={`${scoreText}, ${translate('detail.scoreHelp.title')}`}

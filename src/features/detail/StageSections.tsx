@@ -12,6 +12,7 @@ import {
   type Stage,
 } from '@/src/domain';
 import { formatScore, UNKNOWN_VALUE, useTranslator } from '@/src/i18n';
+import { COMPACT_FONT_SCALE_LIMIT } from '@/src/theme';
 
 const PAST_PERIODS = ['monthAgo', 'weekAgo', 'dayAgo'] as const;
 
@@ -32,12 +33,22 @@ function StageColumn({ title, stage, caption }: StageColumnProps): ReactNode {
       alignItems="center"
       gap={6}
     >
-      <AppText variant="caption" weight="semibold" textAlign="center">
+      <AppText
+        variant="caption"
+        weight="semibold"
+        textAlign="center"
+        maxFontSizeMultiplier={COMPACT_FONT_SCALE_LIMIT}
+      >
         {title}
       </AppText>
       <StageBadge state={badgeState} />
       {caption !== undefined && (
-        <AppText variant="caption" color="secondaryText" textAlign="center">
+        <AppText
+          variant="caption"
+          color="secondaryText"
+          textAlign="center"
+          maxFontSizeMultiplier={COMPACT_FONT_SCALE_LIMIT}
+        >
           {caption}
         </AppText>
       )}

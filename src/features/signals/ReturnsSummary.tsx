@@ -9,17 +9,27 @@ import {
   type Stage,
 } from '@/src/domain';
 import { formatNumber, UNKNOWN_VALUE, useTranslator } from '@/src/i18n';
+import { COMPACT_FONT_SCALE_LIMIT } from '@/src/theme';
 
 function MedianCell({ median, sampleSize }: ReturnStatistics): ReactNode {
   const { translate } = useTranslator();
   return (
-    <View flex={3} alignItems="flex-end">
+    <View flex={1} alignItems="flex-end">
       {median === null ? (
         <AppText color="secondaryText">{UNKNOWN_VALUE}</AppText>
       ) : (
-        <ChangeText weight="bold" percent={median} />
+        <ChangeText
+          weight="bold"
+          percent={median}
+          maxFontSizeMultiplier={COMPACT_FONT_SCALE_LIMIT}
+        />
       )}
-      <AppText variant="micro" color="secondaryText">
+      <AppText
+        variant="micro"
+        color="secondaryText"
+        textAlign="right"
+        maxFontSizeMultiplier={COMPACT_FONT_SCALE_LIMIT}
+      >
         {translate('signals.sampleSize', { sampleSize: formatNumber(sampleSize) })}
       </AppText>
     </View>
@@ -43,14 +53,14 @@ export function ReturnsSummary({ stage, events, dailyCandles }: ReturnsSummaryPr
           ? translate('signals.summaryTitle', { stage: translate(`stage.name.${stage}`) })
           : translate('signals.summaryTitleAll')}
       </AppText>
-      <Row alignItems="flex-end">
-        <View flex={2} />
+      <Row alignItems="flex-end" gap="sm">
+        <View flex={1} />
         {(['signals.signalMedian', 'signals.allDaysMedian'] as const).map((titleKey) => (
           <AppText
             key={titleKey}
             variant="caption"
             color="secondaryText"
-            flex={3}
+            flex={1}
             textAlign="right"
           >
             {translate(titleKey)}
@@ -58,8 +68,8 @@ export function ReturnsSummary({ stage, events, dailyCandles }: ReturnsSummaryPr
         ))}
       </Row>
       {summaries.map(({ horizon, signals, allDays }) => (
-        <Row key={horizon} accessible>
-          <AppText flex={2}>{translate('signals.horizon', { dayCount: horizon })}</AppText>
+        <Row key={horizon} accessible gap="sm">
+          <AppText flex={1}>{translate('signals.horizon', { dayCount: horizon })}</AppText>
           <MedianCell {...signals} />
           <MedianCell {...allDays} />
         </Row>

@@ -32,6 +32,11 @@ export const StockRow = memo(function StockRow({ code, onOpen }: StockRowProps):
   const changePct = stock?.quote?.changePct ?? null;
   const spokenChange = changePct === null ? null : describeChange(changePct, translator);
   const labelParts = [name, describeBadge(badgeState, translator), price, spokenChange, caption];
+  const englishName = translator.language !== 'ko' && Boolean(stock?.nameEn) && (
+    <AppText variant="caption" color="secondaryText" isSingleLine>
+      {stock?.nameEn}
+    </AppText>
+  );
 
   return (
     <Row marginHorizontal="sm" marginRight="xs">
@@ -51,6 +56,7 @@ export const StockRow = memo(function StockRow({ code, onOpen }: StockRowProps):
           <View flexDirection={isLargeText ? 'column' : 'row'} columnGap="sm">
             <View flexGrow={1} flexShrink={1}>
               <AppText weight="semibold">{name}</AppText>
+              {isLargeText && englishName}
               <AppText variant="caption" color="secondaryText">
                 {caption}
               </AppText>
@@ -60,11 +66,7 @@ export const StockRow = memo(function StockRow({ code, onOpen }: StockRowProps):
               {changePct !== null && <ChangeText variant="caption" percent={changePct} />}
             </View>
           </View>
-          {translator.language !== 'ko' && Boolean(stock?.nameEn) && (
-            <AppText variant="caption" color="secondaryText" isSingleLine>
-              {stock?.nameEn}
-            </AppText>
-          )}
+          {!isLargeText && englishName}
         </View>
       </Touchable>
       <FavoriteButton code={code} name={name} />
