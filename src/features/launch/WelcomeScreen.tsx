@@ -43,6 +43,8 @@ export function WelcomeScreen(): ReactNode {
           {hasOnlyWelcomeGrant && (
             <AppText variant="caption" color="secondaryText" textAlign="center">
               {translate('launch.welcomeGrant', { antCount: ANT_AMOUNTS.WELCOME })}
+              {'\n'}
+              {translate('wallet.purpose')}
             </AppText>
           )}
           <Button

@@ -1,6 +1,6 @@
 import { router } from 'expo-router';
 import { useState, type ReactNode } from 'react';
-import { BottomSheet, Button, MenuRow } from '@/src/components';
+import { BottomSheet, MenuRow } from '@/src/components';
 import { UNLOCK_COST, type LockedFeature } from '@/src/domain';
 import { describeFeature } from '@/src/features/subscription';
 import { useTranslator } from '@/src/i18n';
@@ -19,11 +19,7 @@ export function LockedRow({ feature, onUnlocked }: LockedRowProps): ReactNode {
   const { translate } = translator;
   const [isSheetOpen, setIsSheetOpen] = useState(false);
   const row = describeFeature(feature, translator);
-
-  function openPaywall(): void {
-    setIsSheetOpen(false);
-    router.navigate('/paywall');
-  }
+  const closeSheet = (): void => setIsSheetOpen(false);
 
   return (
     <>
@@ -35,9 +31,8 @@ export function LockedRow({ feature, onUnlocked }: LockedRowProps): ReactNode {
         <UnlockCost />
       </MenuRow>
       {isSheetOpen && (
-        <BottomSheet title={row.title} onClose={() => setIsSheetOpen(false)}>
-          <UnlockPanel feature={feature} onUnlocked={onUnlocked} />
-          <Button variant="secondary" label={translate('paywall.entry')} onPress={openPaywall} />
+        <BottomSheet title={row.title} onClose={closeSheet}>
+          <UnlockPanel feature={feature} onUnlocked={onUnlocked} onOpenPaywall={closeSheet} />
         </BottomSheet>
       )}
     </>

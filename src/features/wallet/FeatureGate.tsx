@@ -5,7 +5,7 @@ import { useTranslator } from '@/src/i18n';
 import { useHasAccess } from './hooks';
 import { UnlockPanel } from './UnlockPanel';
 
-/** Locks a route, so that a deep link or an expired pass meets the lock too. */
+/** Checks access at the route, which also covers a deep link and a pass that expires on screen. */
 export function FeatureGate({
   feature,
   children,

@@ -1,4 +1,5 @@
 import { useMutation } from '@tanstack/react-query';
+import { router } from 'expo-router';
 import type { ReactNode } from 'react';
 import { AppText, Button, Notice, Row } from '@/src/components';
 import { UNLOCK_COST, type LockedFeature } from '@/src/domain';
@@ -22,10 +23,11 @@ function AmountRow({ label, antCount }: { label: string; antCount: number }): Re
 interface UnlockPanelProps {
   feature: LockedFeature;
   onUnlocked?(): void;
+  onOpenPaywall?(): void;
 }
 
-/** The cost and the balance, with Confirm or, when the balance is too low, "Watch ad". */
-export function UnlockPanel({ feature, onUnlocked }: UnlockPanelProps): ReactNode {
+/** The cost and the balance, then Confirm ("Watch ad" if the balance is too low) and Subscribe. */
+export function UnlockPanel({ feature, onUnlocked, onOpenPaywall }: UnlockPanelProps): ReactNode {
   const { translate } = useTranslator();
   const balance = useBalance();
   const unlockFeature = useAppStore((state) => state.unlockFeature);
@@ -35,6 +37,12 @@ export function UnlockPanel({ feature, onUnlocked }: UnlockPanelProps): ReactNod
       if (result === 'unlocked') onUnlocked?.();
     },
   });
+
+  function openPaywall(): void {
+    onOpenPaywall?.();
+    router.navigate('/paywall');
+  }
+
   return (
     <>
       <AppText>{translate(`feature.description.${feature}`)}</AppText>
@@ -55,6 +63,7 @@ export function UnlockPanel({ feature, onUnlocked }: UnlockPanelProps): ReactNod
           <WatchAdButton />
         </>
       )}
+      <Button variant="secondary" label={translate('paywall.entry')} onPress={openPaywall} />
     </>
   );
 }

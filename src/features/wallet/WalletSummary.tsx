@@ -34,7 +34,7 @@ export function WalletSummary(): ReactNode {
   return (
     <View padding="lg" paddingBottom={0} gap="xl">
       <View gap="sm">
-        <Row marginBottom="sm">
+        <Row>
           <View flex={1}>
             <AppText color="secondaryText">{translate('wallet.balance')}</AppText>
             <AppText variant="hero" weight="bold">
@@ -43,6 +43,9 @@ export function WalletSummary(): ReactNode {
           </View>
           <AntIcon size={52} />
         </Row>
+        <AppText color="secondaryText" marginBottom="sm">
+          {translate('wallet.purpose')}
+        </AppText>
         <CheckInButton />
         {!isSubscribed && <WatchAdButton />}
       </View>

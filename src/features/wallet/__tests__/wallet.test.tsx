@@ -6,12 +6,23 @@ import { advanceTimers, createMarketServices, pressControl, renderApp } from '@/
 const WATCH_AD = '광고 보기 +10';
 
 test.each(['/ai-analysis', '/stock/005930/3d', '/stock/005930/chart', '/stock/005930/signals'])(
-  'the deep link %s meets the lock',
+  'the deep link %s is locked',
   async (url) => {
     await renderApp(url);
     expect(screen.getByRole('button', { name: '잠금 해제' })).toBeOnTheScreen();
   },
 );
+
+test('a locked route links to the Paywall', async () => {
+  await renderApp('/ai-analysis');
+  await pressControl('구독 알아보기');
+  expect(screen.getByRole('button', { name: '구독 시작' })).toBeOnTheScreen();
+});
+
+test('the Wallet says what Ants are for', async () => {
+  await renderApp('/wallet');
+  expect(screen.getByText('개미는 잠긴 기능을 여는 포인트예요')).toBeOnTheScreen();
+});
 
 test('a double tap on Confirm deducts once', async () => {
   const { store } = await renderApp('/ai-analysis');
