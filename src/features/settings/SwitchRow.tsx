@@ -19,6 +19,7 @@ export function SwitchRow({ title, description, isOn, onChange }: SwitchRowProps
       role="switch"
       aria-checked={isOn}
       label={title}
+      hint={description}
       onPress={() => onChange(!isOn)}
       borderRadius="field"
     >

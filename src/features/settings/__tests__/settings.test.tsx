@@ -43,3 +43,8 @@ test('Reset leads through the disclaimer to Home, without favourites and with th
   expect(screen.getByRole('button', { name: '삼성전자 관심종목에 추가' })).toBeOnTheScreen();
   expect(screen.getByRole('button', { name: '개미 지갑, 개미 30마리' })).toBeOnTheScreen();
 });
+
+test("a screen reader gets a switch's description", async () => {
+  await renderApp('/settings');
+  expect(screen.getByHintText('관심종목이 공포 단계에 들어서면 알려드려요')).toBeOnTheScreen();
+});
