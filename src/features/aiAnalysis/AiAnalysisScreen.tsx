@@ -34,10 +34,12 @@ export function AiAnalysisScreen(): ReactNode {
           typeof item === 'string' ? <GroupedStockRow code={item} /> : <GroupHeader {...item} />
         }
         ListHeaderComponent={
-          <View paddingHorizontal="lg" paddingBottom="xs">
-            <AppText>{translate('grouping.method')}</AppText>
-            <ListQuoteTime codes={codes} />
-          </View>
+          codes.length > 0 ? (
+            <View paddingHorizontal="lg" paddingBottom="xs">
+              <AppText>{translate('grouping.method')}</AppText>
+              <ListQuoteTime codes={codes} />
+            </View>
+          ) : null
         }
         ListEmptyComponent={
           <EmptyState
@@ -45,6 +47,7 @@ export function AiAnalysisScreen(): ReactNode {
             body={translate('grouping.emptyBody')}
           >
             <Button
+              icon="search-outline"
               label={translate('home.findStock')}
               onPress={() => router.navigate('/search')}
             />

@@ -19,7 +19,7 @@ function listTexts(pattern) {
   return screen.getAllByText(pattern).map((element) => element.children.join(''));
 }
 
-test('favourites stand under their stages, sorted by score', async () => {
+test('favourites are grouped by stage, sorted by score', async () => {
   await renderWithFavorites([HYUNDAI, SAMSUNG, ECOPRO]);
   expect(listTexts(/^((극단적 )?(공포|탐욕)|중립 .세|삼성전자|현대차|에코프로)$/)).toEqual([
     '극단적 공포',
@@ -39,7 +39,7 @@ test('a favourite shows its score and top reason', async () => {
   expect(screen.getByRole('button', { name: /^삼성전자, \+0\.67, 최근 .+요$/ })).toBeOnTheScreen();
 });
 
-test('a favourite without a stage is listed apart', async () => {
+test('a favourite without a stage is in a separate group', async () => {
   const services = createMarketServices();
   services.backend.setStock(SAMSUNG, createCandles(1, 10));
   await renderWithFavorites([SAMSUNG], services);
@@ -50,4 +50,9 @@ test('without favourites it shows the empty state above the disclaimer', async (
   await renderWithFavorites([]);
   expect(screen.getByText('관심종목을 추가하면 표정별로 나눠드려요')).toBeOnTheScreen();
   expect(screen.getByText(/투자 권유가 아닙니다/)).toBeOnTheScreen();
+});
+
+test('without favourites it describes no sort order', async () => {
+  await renderWithFavorites([]);
+  expect(screen.queryByText(/점수가 낮은 순서/)).toBeNull();
 });
