@@ -18,8 +18,10 @@ export function ScoreSheet({ onClose }: { onClose(): void }): ReactNode {
               {translate(`stage.name.${stage}`)}
             </AppText>
             <AppText color="secondaryText">
-              {formatSignedNumber(STAGE_BOUNDARIES[index], 1)} ~{' '}
-              {formatSignedNumber(STAGE_BOUNDARIES[index + 1], 1)}
+              {translate('detail.scoreHelp.range', {
+                minScore: formatSignedNumber(STAGE_BOUNDARIES[index], 1),
+                maxScore: formatSignedNumber(STAGE_BOUNDARIES[index + 1], 1),
+              })}
             </AppText>
           </Row>
         ))}

@@ -138,7 +138,7 @@ export const chart = defineMessages({
       zoomOut: 'Zoom out',
       previousCandle: 'Read the previous candle',
       nextCandle: 'Read the next candle',
-      maximize: 'Maximise this chart',
+      maximize: 'Maximize this chart',
       restore: 'Restore all charts',
       increment: 'Make the price chart taller',
       decrement: 'Make the price chart shorter',

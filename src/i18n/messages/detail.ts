@@ -15,6 +15,7 @@ export const detail = defineMessages({
       votes: '14가지 지표가 각각 -2(공포)부터 +2(탐욕)까지 투표해요.',
       weights:
         '하루(일봉), 한 주(주봉), 한 달(월봉) 단위로 평균을 낸 뒤 50%, 30%, 20% 비중으로 합쳐요.',
+      range: '%{minScore} ~ %{maxScore}',
       limit: '지나간 가격을 요약한 점수예요. 앞으로의 가격은 알려주지 않아요.',
     },
     reasonsTitle: '왜 이런 표정일까요?',
@@ -31,7 +32,7 @@ export const detail = defineMessages({
     zeroDrawdown: '최고가 수준 (고점 대비 0.0%)',
     nearTotalDrawdown: '고점 대비 99.9% 넘게 하락',
     adjustedPrices: '지난 가격은 액면분할, 감자 등을 반영해 환산한 값(수정주가)이에요.',
-    peak: '%{since} 이후 가장 높았던 가격은 %{month}의 %{price}이에요.',
+    peak: '%{since} 이후 장중 최고가는 %{month}의 %{price}이에요.',
     toolsTitle: '더 자세히 보기',
     indicatorsTitle: '14가지 지표의 투표',
     caution: {
@@ -63,6 +64,7 @@ export const detail = defineMessages({
       votes: 'Each of 14 indicators votes from -2 (fear) to +2 (greed).',
       weights:
         'Votes are averaged on daily, weekly and monthly prices, then combined at 50%, 30% and 20%.',
+      range: '%{minScore} to %{maxScore}',
       limit: 'The score sums up past prices. It says nothing about what comes next.',
     },
     reasonsTitle: 'Why this face?',
@@ -80,7 +82,7 @@ export const detail = defineMessages({
     nearTotalDrawdown: 'Over 99.9% below its peak',
     adjustedPrices:
       'Past prices are adjusted for splits and similar changes in the number of shares.',
-    peak: 'The highest price since %{since} was %{price}, in %{month}.',
+    peak: 'The highest intraday price since %{since} was %{price}, in %{month}.',
     toolsTitle: 'Look closer',
     indicatorsTitle: 'How the 14 indicators voted',
     caution: {
@@ -112,6 +114,7 @@ export const detail = defineMessages({
       title: 'スコアの計算方法',
       votes: '14の指標がそれぞれ-2（恐怖）から+2（強欲）で投票します。',
       weights: '日足・週足・月足ごとに平均し、50%・30%・20%の比重で合算します。',
+      range: '%{minScore}〜%{maxScore}',
       limit: '過去の値動きをまとめたスコアです。今後の価格は示しません。',
     },
     reasonsTitle: 'なぜこの表情？',
@@ -128,7 +131,7 @@ export const detail = defineMessages({
     zeroDrawdown: 'これまでの最高値圏（高値比0.0%）',
     nearTotalDrawdown: '高値から99.9%超の下落',
     adjustedPrices: '過去の価格は株式分割や併合などを反映した調整後の値です。',
-    peak: '%{since}以降の最高値は%{month}の%{price}です。',
+    peak: '%{since}以降の取引時間中の最高値は%{month}の%{price}です。',
     toolsTitle: 'さらに詳しく',
     indicatorsTitle: '14指標の投票',
     caution: {
@@ -158,6 +161,7 @@ export const detail = defineMessages({
       title: '得分的计算方法',
       votes: '14项指标各自在-2（恐惧）到+2（贪婪）之间投票。',
       weights: '分别按日线、周线、月线取平均，再按50%、30%、20%的权重合并。',
+      range: '%{minScore} 至 %{maxScore}',
       limit: '得分只概括过去的价格，不代表今后的走势。',
     },
     reasonsTitle: '为什么是这个表情？',
@@ -174,7 +178,7 @@ export const detail = defineMessages({
     zeroDrawdown: '处于迄今最高水平（距高点0.0%）',
     nearTotalDrawdown: '距高点下跌超过99.9%',
     adjustedPrices: '历史价格已按拆股、并股等进行复权。',
-    peak: '%{since}以来的最高价为%{month}的%{price}。',
+    peak: '%{since}以来的盘中最高价为%{month}的%{price}。',
     toolsTitle: '深入查看',
     indicatorsTitle: '14项指标的投票',
     caution: {

@@ -18,7 +18,7 @@ export const feature = defineMessages({
       HISTORY: 'Signal History',
     },
     description: {
-      AI: 'Your favourites, sorted into the six faces',
+      AI: 'Your Favorites, sorted into the six faces',
       '3D': 'Daily, weekly and monthly charts in layers',
       FULLSCREEN: 'A large chart with the indicators you choose',
       HISTORY: 'What followed each past change of face',

@@ -14,7 +14,7 @@ export const heatmap = defineMessages({
   },
   en: {
     title: 'Sector Heatmap',
-    metricLabel: 'Colour by',
+    metricLabel: 'Color by',
     metric: { change: 'Daily change', score: 'Stage score' },
     sizeLegend: 'A larger tile means a larger market cap',
     otherSectors: 'Other sectors',

@@ -25,12 +25,12 @@ export const settings = defineMessages({
     voiceRate: 'Speaking rate',
     subtitles: 'Subtitles',
     alertSection: 'Alerts',
-    fearAlertsBody: 'Tells you when a favourite enters Fear',
+    fearAlertsBody: 'Tells you when a favorite enters Fear',
     aboutSection: 'About',
     disclaimer: 'Disclaimer',
     reset: 'Reset local data',
     resetBody:
-      'This clears your favourites, settings, recent searches, alert history and saved prices, and can’t be undone. Your Ants, passes and subscription stay.',
+      'This clears your Favorites, settings, recent searches, alert history and saved prices, and can’t be undone. Your Ants, passes and subscription stay.',
     resetConfirm: 'Reset',
   },
   ja: {

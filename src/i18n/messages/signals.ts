@@ -30,7 +30,7 @@ export const signals = defineMessages({
     summaryTitle: 'Price change after entering %{stage}',
     signalMedian: 'Median, signals',
     allDaysMedian: 'Median, all days',
-    sampleSize: 'n = %{sampleSize}',
+    sampleSize: 'Cases: %{sampleSize}',
     horizon: '%{dayCount} days',
     limit: 'Days are trading days. This describes the past and promises nothing.',
     pending: 'pending',

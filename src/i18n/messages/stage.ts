@@ -17,7 +17,7 @@ export const stage = defineMessages({
       NEUTRAL_BULLISH: '강세',
       GREED: '탐욕',
       EXTREME_GREED: '극탐욕',
-      insufficient: '기록 부족',
+      insufficient: '데이터 부족',
       failed: '시세 오류',
       delisted: '상장폐지',
     },
