@@ -23,7 +23,7 @@ interface AppOptions extends Omit<ServerContext, 'logger'> {
   limits?: RequestLimits;
 }
 
-function createRateLimiter(requestsPerMinute: number): RequestHandler {
+function createRateLimitMiddleware(requestsPerMinute: number): RequestHandler {
   return rateLimit({
     windowMs: MINUTE_MS,
     limit: requestsPerMinute,
@@ -39,7 +39,7 @@ export function createApp(options: AppOptions): Express {
 
   const app = express();
   app.set('trust proxy', limits.trustedProxyCount);
-  app.use(helmet(), createRateLimiter(limits.requestsPerMinute), compression());
+  app.use(helmet(), createRateLimitMiddleware(limits.requestsPerMinute), compression());
   app.use((_request, response, next) => {
     response.set('Cache-Control', CACHE_CONTROL);
     next();

@@ -6,7 +6,7 @@ import { AppearanceProvider } from '@/src/features/shell';
 import { AppProvider, createAppStore } from '@/src/store';
 import { createTestServices } from './createTestServices';
 
-export const LATEST_TRADING_DAY = '2027-01-07';
+const LATEST_TRADING_DAY = '2027-01-07';
 
 export const SAMSUNG = {
   code: '005930',
@@ -17,7 +17,7 @@ export const SAMSUNG = {
 };
 export const HYUNDAI = { code: '005380', nameKo: '현대차', sector: '자동차', marketCap: 5e13 };
 export const ECOPRO = { code: '086520', nameKo: '에코프로', market: 'KOSDAQ', marketCap: 1e13 };
-export const INVERSE_ETF = {
+const INVERSE_ETF = {
   code: '114800',
   nameKo: 'KODEX 인버스',
   market: 'ETF',

@@ -11,7 +11,7 @@ const STAGE_FACES: Record<Stage, string> = {
   EXTREME_GREED: '🤑',
 };
 
-/** Decorative: the stage's word always stands beside it. */
+/** Decorative: the text near it names the stage. */
 export function StageFace({ stage, size }: { stage: Stage; size: number }): ReactNode {
   return (
     <AppText

@@ -95,15 +95,15 @@ test('any sequence of increments leaves the candles of a fresh download', async 
   await server.runIngestion();
   let outcome = await server.client.getSeries('000660');
   let deviceSet = decodeCandleSet(outcome.candles);
-  const moments = listWeekdays(20, addDays(FRIDAY, 28)).flatMap((date) =>
+  const requestTimes = listWeekdays(20, addDays(FRIDAY, 28)).flatMap((date) =>
     ['10:00', '15:00', '21:00'].map((time) => ({ date, time })),
   );
   const steps = fc.sample(
     fc.record({ close: fc.integer({ min: 9000, max: 11_000 }), isRefreshed: fc.boolean() }),
-    { seed: 1, numRuns: moments.length },
+    { seed: 1, numRuns: requestTimes.length },
   );
 
-  for (const [index, { date, time }] of moments.entries()) {
+  for (const [index, { date, time }] of requestTimes.entries()) {
     const earlierCandles = stock.candles.filter((candle) => candle.date < date);
     stock.candles = [...earlierCandles, createCandle(date, steps[index].close)];
     await server.ingestAt(date, time);

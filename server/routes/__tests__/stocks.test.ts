@@ -76,11 +76,11 @@ test.each([
 ])('%s answers 304 to its ETag until the data changes', async (path) => {
   await server.runIngestion();
   const { headers } = await server.client.get(path);
-  const revalidate = async () =>
+  const getRevalidationStatus = async () =>
     (await server.client.get(path).set('If-None-Match', headers.etag)).status;
 
   expect(headers['cache-control']).toBe('public, max-age=0, s-maxage=30');
-  expect(await revalidate()).toBe(304);
+  expect(await getRevalidationStatus()).toBe(304);
   await server.ingestAt(MONDAY, '10:00');
-  expect(await revalidate()).toBe(200);
+  expect(await getRevalidationStatus()).toBe(200);
 });

@@ -81,12 +81,12 @@ test('a retry counts against the rate', async () => {
   expect(getShortestIntervalMs()).toBe(250);
 });
 
-test('the job alone gets the whole rate', async () => {
+test('without client traffic, the job gets the full request rate', async () => {
   await settleRequests(requestHistories(41, 'job'));
   expect(requests[40].time - requests[0].time).toBe(10_000);
 });
 
-test("a client's request overtakes the job's backlog", async () => {
+test("a client's request has priority over the job's queued requests", async () => {
   await settleRequests(requestHistories(50, 'job'), requestHistories(1, 'client'));
   expect(countRequests(CLIENT_CODE, 2)).toBe(1);
 });

@@ -93,7 +93,7 @@ export function drawPane(
     ...createValueScale(extremes, padding, height - padding),
   };
   const buildLevelPath = (value: number): string => `M0 ${frame.getY(value)}H${scale.plotWidth}`;
-  const isApart = (first: TextShape, second: TextShape): boolean =>
+  const hasMinimumSpacing = (first: TextShape, second: TextShape): boolean =>
     Math.abs(first.y - second.y) >= 1.35 * fontSize;
 
   const tickCount = Math.max(2, height / (3.5 * fontSize));
@@ -101,7 +101,7 @@ export function drawPane(
   let gridPath = '';
   for (const value of axis.tickValues ?? listRoundValues(extremes, tickCount, axis.precision)) {
     const label = createAxisLabel(value, axis, frame);
-    if (!tickLabels.every((other) => isApart(label, other))) continue;
+    if (!tickLabels.every((other) => hasMinimumSpacing(label, other))) continue;
     tickLabels.push(label);
     gridPath += buildLevelPath(value);
   }
@@ -118,7 +118,7 @@ export function drawPane(
     plotShapes.push({ path: buildLevelPath(highlightedValue), stroke: 'secondaryText' });
   }
   const axisShapes = [
-    ...tickLabels.filter((label) => isApart(label, highlightLabel)),
+    ...tickLabels.filter((label) => hasMinimumSpacing(label, highlightLabel)),
     ...drawHighlight(highlightLabel, axis.highlight?.color, fontSize),
   ];
   return { plotShapes, axisShapes };

@@ -14,30 +14,30 @@ const LATIN_BY_HANGUL = new Map(WORD_ENTRIES.map(([latin, hangul]) => [hangul, l
 const ETF_BRANDS = Object.entries(ETF_BRAND_READINGS).flat();
 
 /** Returns a function that replaces the keys of `dictionary`, left to right and longest first. */
-function createTranslator(dictionary: Map<string, string>): (text: string) => string {
+function createTransliterator(dictionary: Map<string, string>): (text: string) => string {
   const wordsByFirstCharacter = group(
     [...dictionary.keys()].sort((first, second) => second.length - first.length),
     (word) => word[0],
   );
   return (text) => {
-    let translation = '';
+    let transliteration = '';
     for (let position = 0; position < text.length;) {
       const character = text[position];
       const word = wordsByFirstCharacter
         .get(character)
         ?.find((key) => text.startsWith(key, position));
-      translation += word ? dictionary.get(word) : character;
+      transliteration += word ? dictionary.get(word) : character;
       position += word ? word.length : 1;
     }
-    return translation;
+    return transliteration;
   };
 }
 
 /** Spells the Latin words and letters of normalized text in Hangul: `poscodx` is 포스코디엑스. */
-export const spellInHangul = createTranslator(HANGUL_BY_LATIN);
+export const spellInHangul = createTransliterator(HANGUL_BY_LATIN);
 
 /** Gives the known words of normalized text their Latin spelling: 삼성전자 is `samsung전자`. */
-export const spellWordsInLatin = createTranslator(LATIN_BY_HANGUL);
+export const spellWordsInLatin = createTransliterator(LATIN_BY_HANGUL);
 
 /** Returns the ETF brand, in either script, that normalized `text` starts with. */
 export function findLeadingEtfBrand(text: string): string | undefined {

@@ -3,7 +3,7 @@ import type { LedgerEntry, LedgerReason } from './wallet';
 
 export const ANT_AMOUNTS = { WELCOME: 30, AD: 10, CHECKIN: 5 } as const;
 export const UNLOCK_COST = 10;
-export const MAX_DAILY_AD_REWARDS = 10;
+const MAX_DAILY_AD_REWARDS = 10;
 
 export function getBalance(ledger: LedgerEntry[]): number {
   return ledger.reduce((balance, entry) => balance + entry.delta, 0);

@@ -7,7 +7,7 @@ import { serializeEnvelope } from '../persistence/envelope';
 import type { MarketContext } from './MarketContext';
 
 /** With the lists and badges of the whole market, all keys stay under 5 MB of Android's 6 MB. */
-const MAX_CACHE_BYTES = 2_800_000;
+const MAX_CACHE_BYTE_COUNT = 2_800_000;
 const INDEX_KEY = `${CACHE_KEY_PREFIX}candleIndex`;
 
 const seriesSchema = z.object({
@@ -39,7 +39,7 @@ export function createCandleCache({ cache, getState }: MarketContext): CandleCac
   }
 
   function evictExcess(): void {
-    while (sum(sizesByCode.values()) > MAX_CACHE_BYTES) {
+    while (sum(sizesByCode.values()) > MAX_CACHE_BYTE_COUNT) {
       const favoriteCodes = new Set(getState().watchlist.map((item) => item.code));
       const codes = [...sizesByCode.keys()];
       const evictedCode = codes.find((code) => !favoriteCodes.has(code)) ?? codes[0];

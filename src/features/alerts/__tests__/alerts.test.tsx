@@ -39,7 +39,7 @@ test('the in-app banner links to the system settings', async () => {
   expect(Linking.openSettings).toHaveBeenCalledTimes(1);
 });
 
-test('the in-app banner drops its link once permission is granted', async () => {
+test('the in-app banner hides its link once permission is granted', async () => {
   const { notifier } = await enterFearWithoutPermission();
   notifier.permission = 'granted';
   await reopenApp();

@@ -85,7 +85,7 @@ test('a new listing that has long been halted counts its months from the latest 
   expect(screen.getByText(/^거래가 이어지면 2027년 4월부터/)).toBeOnTheScreen();
 });
 
-test('a stock delisted before its first badge is promised none', async () => {
+test('a stock delisted before its first badge shows no first badge month', async () => {
   await renderDetailWith({ listed: false }, createCandles(1, 10));
   expect(screen.getByText('표정이 생기기 전에 상장폐지됐어요')).toBeOnTheScreen();
 });
@@ -119,7 +119,7 @@ test('a stock without any trade says so', async () => {
   expect(screen.getByText('아직 거래 기록이 없어요')).toBeOnTheScreen();
 });
 
-test('an inverse ETF carries a caution', async () => {
+test('an inverse ETF shows a caution', async () => {
   await renderApp('/stock/114800');
   expect(screen.getByText(/^인버스 ETF예요/)).toBeOnTheScreen();
 });

@@ -109,7 +109,7 @@ test('a star that cannot be saved shows a toast and stays off', async () => {
   expect(getRow('삼성전자 관심종목에 추가')).toBeOnTheScreen();
 });
 
-test('the offline banner goes when the backend answers again', async () => {
+test('the offline banner is removed when the backend answers again', async () => {
   const { services } = await renderApp();
   services.backend.isOffline = true;
   await reopenApp();

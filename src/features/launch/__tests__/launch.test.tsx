@@ -8,7 +8,7 @@ import {
   restartApp,
 } from '@/test/renderApp';
 
-test('the disclaimer stands before a deep link until it is acknowledged', async () => {
+test('the disclaimer blocks a deep link until it is acknowledged', async () => {
   await launchApp(createMarketServices(), '/stock/005930');
   expect(screen.queryByText('삼성전자')).toBeNull();
   await pressControl('확인하고 시작하기');

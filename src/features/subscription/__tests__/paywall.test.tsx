@@ -15,7 +15,7 @@ test('a purchase starts the subscription', async () => {
   expect(screen.getByText(PAID_PERIOD)).toBeOnTheScreen();
 });
 
-test('a cancelled purchase leaves the offer open', async () => {
+test('a cancelled purchase keeps the purchase button', async () => {
   const { services } = await renderApp('/paywall');
   services.billing.cancelsPurchase = true;
   await pressControl('구독 시작');

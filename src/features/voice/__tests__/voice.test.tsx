@@ -44,7 +44,7 @@ test('subtitles can be turned off', async () => {
   expect(screen.queryByText(FIRST_SENTENCE)).toBeNull();
 });
 
-test('without a voice, subtitles advance alone under a notice', async () => {
+test('without a voice, subtitles advance on a timer, with a notice', async () => {
   const services = createMarketServices();
   services.speech.installedLanguages = [];
   await playVoice({ subtitles: false }, services);

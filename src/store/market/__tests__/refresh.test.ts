@@ -116,7 +116,7 @@ describe('later refreshes', () => {
 });
 
 describe('visible rows', () => {
-  it('does not fetch rows that are flung past', async () => {
+  it('does not fetch rows that are visible only during a fling', async () => {
     const { services, backend, codes } = createMarket(200);
     const app = await launchApp(services);
     backend.requests.length = 0;
