@@ -20,6 +20,8 @@ export function AnalysisPlaceholder({ result }: AnalysisPlaceholderProps): React
         />
       );
     case 'failed':
-      return <ErrorState body={translate('detail.unavailableBody')} onRetry={result.retry} />;
+      return (
+        <ErrorState body={translate('detail.unavailableBody')} onRetry={result.retryRequest} />
+      );
   }
 }
